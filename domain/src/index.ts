@@ -1,5 +1,6 @@
 export * from './account.ts';
 export * from './angles.ts';
+export * from './embed.ts';
 export * from './fields.ts';
 export * from './frame.ts';
 export * from './geometry.ts';
