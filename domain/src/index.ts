@@ -1,6 +1,9 @@
 export * from './account.ts';
 export * from './angles.ts';
+export * from './api-key.ts';
+export * from './delivery.ts';
 export * from './embed.ts';
+export * from './feed.ts';
 export * from './fields.ts';
 export * from './frame.ts';
 export * from './geometry.ts';
@@ -12,6 +15,7 @@ export * from './manifest.ts';
 export * from './panels.ts';
 export * from './panorama.ts';
 export * from './problem.ts';
+export * from './remote.ts';
 export * from './render.ts';
 export * from './spin.ts';
 export * from './status.ts';

@@ -1,12 +1,24 @@
 import type {
   Account,
+  ApiKey,
   Background,
+  ColumnMatch,
+  ConnectionResult,
+  CreatedApiKey,
   Dealership,
   DealershipChanges,
+  Delivery,
+  DeliveryTarget,
+  Feed,
+  FeedFields,
   Hotspot,
   HotspotChanges,
+  ImportPreview,
+  ImportResult,
+  InventoryStatus,
   NewHotspot,
   NewRender,
+  NewTarget,
   NewUser,
   NewVehicle,
   RenderJob,
@@ -14,6 +26,7 @@ import type {
   Session,
   SpinPictures,
   SpinSettings,
+  TargetChanges,
   Upload,
   UploadReceipt,
   User,
@@ -75,6 +88,33 @@ export interface Api {
     list(vehicleId: string): Promise<RenderJob[]>;
     start(vehicleId: string, render: NewRender): Promise<RenderJob>;
     get(id: string): Promise<RenderJob>;
+  };
+  targets: {
+    list(): Promise<DeliveryTarget[]>;
+    add(target: NewTarget): Promise<DeliveryTarget>;
+    update(id: string, changes: TargetChanges): Promise<DeliveryTarget>;
+    remove(id: string): Promise<void>;
+    test(id: string): Promise<ConnectionResult>;
+  };
+  deliveries: {
+    /** Newest first. */
+    list(vehicleId: string): Promise<Delivery[]>;
+    retry(id: string): Promise<void>;
+  };
+  inventory: {
+    status(): Promise<InventoryStatus>;
+    /** Changes nothing. `columns` corrects the match. */
+    previewFile(file: FilePart, columns?: ColumnMatch): Promise<ImportPreview>;
+    importFile(file: FilePart, columns?: ColumnMatch): Promise<ImportResult>;
+    saveFeed(feed: FeedFields): Promise<Feed>;
+    previewFeed(columns?: ColumnMatch): Promise<ImportPreview>;
+    syncFeed(): Promise<void>;
+    removeFeed(): Promise<void>;
+  };
+  keys: {
+    list(): Promise<ApiKey[]>;
+    create(name: string): Promise<CreatedApiKey>;
+    revoke(id: string): Promise<void>;
   };
 }
 
