@@ -17,6 +17,7 @@ export * from './panorama.ts';
 export * from './problem.ts';
 export * from './remote.ts';
 export * from './render.ts';
+export * from './report/index.ts';
 export * from './spin.ts';
 export * from './status.ts';
 export * from './suggest-panel.ts';
