@@ -1,0 +1,4 @@
+import { main, runWorker } from '@lotlap/server';
+import { openDevServices } from './services.ts';
+
+main(async () => runWorker(await openDevServices(process.env)));

@@ -1,0 +1,6 @@
+export * from './accounts.ts';
+export * from './integrations.ts';
+export * from './media.ts';
+export * from './outputs.ts';
+export * from './pictures.ts';
+export * from './vehicles.ts';

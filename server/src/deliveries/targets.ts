@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type ConnectionResult,
+  DEFAULT_PHOTO_NAME,
+  type DeliveryTarget,
+  isWebProtocol,
+  type NewTarget,
+  Refusal,
+  type TargetChanges,
+} from '@lotlap/domain';
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '../db/connect.ts';
+import { one } from '../db/query.ts';
+import { type TargetRow, targets } from '../db/schema/index.ts';
+import type { Keyring } from '../keyring.ts';
+import { connect, type Connection, type OutboundServices, RemoteFailure } from '../outbound/connection.ts';
+import { openFiles } from '../outbound/open-files.ts';
+import { blankRemote, changeRemote, type StoredRemote } from '../outbound/remote.ts';
+import type { Needs } from '../services.ts';
+import type { Ref } from '../vehicles/records.ts';
+import { postWebhook, signerOf } from './webhook.ts';
+
+const MAX_TARGETS = 10;
+const TEST_LIMIT_SECONDS = 8;
+const TEST_FILE = 'lotlap-test.part';
+
+const mine = ({ id, dealershipId }: Ref) => and(eq(targets.id, id), eq(targets.dealershipId, dealershipId));
+
+const present = ({ sealedSecret, hostKey, ...row }: TargetRow): DeliveryTarget => ({
+  ...row,
+  secretRef: `target.${row.id}`,
+});
+
+function remoteOf(keyring: Keyring, kind: TargetRow['kind'], current: StoredRemote, changes: TargetChanges) {
+  if (changes.protocol && isWebProtocol(changes.protocol) !== (kind === 'api')) {
+    throw new Refusal(
+      'invalid',
+      kind === 'api' ? 'An API target speaks https or http' : 'An FTP target speaks ftps, sftp or ftp',
+    );
+  }
+  if (kind === 'api' && changes.secret !== undefined) signerOf(changes.secret);
+  return changeRemote(keyring, current, changes);
+}
+
+export const listTargets = async (db: Db, dealershipId: string) =>
+  (
+    await db.select().from(targets).where(eq(targets.dealershipId, dealershipId)).orderBy(targets.createdAt)
+  ).map(present);
+
+export async function addTarget(
+  { db, keyring }: Needs<'db' | 'keyring'>,
+  dealershipId: string,
+  fields: NewTarget,
+) {
+  const { kind, photoName = DEFAULT_PHOTO_NAME } = fields;
+  if ((await db.$count(targets, eq(targets.dealershipId, dealershipId))) >= MAX_TARGETS) {
+    throw new Refusal('invalid', `A dealership can have at most ${MAX_TARGETS} delivery targets`);
+  }
+  const remote = remoteOf(keyring, kind, blankRemote(kind === 'api' ? 'https' : 'ftps'), {
+    secret: '',
+    ...fields,
+  });
+  return present(
+    await one(
+      db
+        .insert(targets)
+        .values({ dealershipId, kind, photoName, ...remote })
+        .returning(),
+      'Target',
+    ),
+  );
+}
+
+export const updateTarget = ({ db, keyring }: Needs<'db' | 'keyring'>, ref: Ref, changes: TargetChanges) =>
+  db.transaction(async (tx) => {
+    const current = await one(tx.select().from(targets).where(mine(ref)).for('no key update'), 'Target');
+    const next = { ...remoteOf(keyring, current.kind, current, changes), photoName: changes.photoName };
+    return present(await one(tx.update(targets).set(next).where(mine(ref)).returning(), 'Target'));
+  });
+
+export const removeTarget = (db: Db, ref: Ref) =>
+  one(db.delete(targets).where(mine(ref)).returning(), 'Target');
+
+/** Waits for an exchange with a target, and keeps what its server said. */
+export async function recordResult(
+  db: Db,
+  target: TargetRow,
+  exchange: Promise<string>,
+): Promise<ConnectionResult> {
+  const result = await exchange.then(
+    (message) => ({ ok: true, message }),
+    (error) =>
+      error instanceof RemoteFailure ? { ok: false, message: error.message } : Promise.reject(error),
+  );
+  await db
+    .update(targets)
+    .set({ lastOk: result.ok, lastResult: result.message })
+    .where(eq(targets.id, target.id));
+  return result;
+}
+
+async function tryWriting(connection: Connection) {
+  const server = await openFiles(connection);
+  await server.enter(connection.path);
+  await server.write(TEST_FILE, Buffer.from('Lotlap can write here.\n'));
+  await server.remove(TEST_FILE);
+  return `${server.welcome} — the folder accepts files`;
+}
+
+const ping = (connection: Connection) =>
+  postWebhook(connection, randomUUID(), { type: 'ping', timestamp: new Date(), data: {} });
+
+export async function testTarget(services: OutboundServices, ref: Ref) {
+  const target = await one(services.db.select().from(targets).where(mine(ref)), 'Target');
+  return recordResult(
+    services.db,
+    target,
+    connect(services, targets, target, TEST_LIMIT_SECONDS, target.kind === 'ftp' ? tryWriting : ping),
+  );
+}

@@ -1,0 +1,54 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { Refusal } from '@lotlap/domain';
+import { MODEL_FILES } from '@lotlap/imaging/cutout';
+import { createSmtpCodeSender } from '../auth/code-sender.ts';
+import { connectDatabase } from '../db/connect.ts';
+import { migrateDatabase } from '../db/migrate.ts';
+import { createKeyring } from '../keyring.ts';
+import { createLog, describeError } from '../log.ts';
+import { createOutboundPolicy } from '../outbound/policy.ts';
+import type { Services, Stores } from '../services.ts';
+import type { Settings, StoreSettings } from '../settings.ts';
+import { openFolderStorage } from '../storage/folder.ts';
+import { openS3Storage } from '../storage/s3.ts';
+
+export async function openStores({
+  DATABASE_URL,
+  MEDIA_DIR,
+  S3_URL,
+  S3_REGION,
+}: StoreSettings): Promise<Stores> {
+  const storage = await (S3_URL ? openS3Storage(S3_URL, S3_REGION) : openFolderStorage(MEDIA_DIR!)).catch(
+    (error: Error) => {
+      throw new Refusal(
+        'unavailable',
+        `Cannot use ${S3_URL ? 'S3_URL' : 'MEDIA_DIR'}: ${describeError(error.cause ?? error)}.`,
+      );
+    },
+  );
+  const db = await connectDatabase(DATABASE_URL);
+  await migrateDatabase(db).catch((error) => {
+    throw new Refusal('unavailable', `Cannot migrate the database: ${describeError(error)}.`);
+  });
+  return { db, storage };
+}
+
+/** The real implementation of every service. */
+export const openServices = async (settings: Settings): Promise<Services> => ({
+  ...(await openStores(settings)),
+  codeSender: createSmtpCodeSender(settings.SMTP_URL, settings.MAIL_FROM),
+  outbound: createOutboundPolicy({ allow: settings.OUTBOUND_ALLOW }),
+  keyring: createKeyring(settings.SECRET_KEY),
+  log: createLog(settings.LOG_LEVEL),
+  settings,
+});
+
+export function requireModels({ MODELS_DIR }: Settings) {
+  const missing = MODEL_FILES.filter((file) => !existsSync(join(MODELS_DIR, file)));
+  if (missing.length === 0) return;
+  throw new Refusal(
+    'unavailable',
+    `MODELS_DIR (${MODELS_DIR}) lacks the model ${missing.join(' and ')}. \`npm run models\` writes the models to .cache/models.`,
+  );
+}

@@ -1,0 +1,33 @@
+import { type ChildProcess, fork } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+
+const RESTART_DELAY_MS = 1000;
+const PRODUCTION_WORKER = new URL('worker-process.ts', import.meta.url);
+
+/** Keeps one worker process running. A worker ends itself when it loses the database, and a new one takes over. */
+export function superviseWorker(entry = PRODUCTION_WORKER, environment = process.env) {
+  // sharp works on libuv's threads, of which there are otherwise four.
+  const env = { UV_THREADPOOL_SIZE: String(availableParallelism() + 4), ...environment };
+  let child: ChildProcess | undefined;
+  let stopping = false;
+
+  async function keepRunning() {
+    while (!stopping) {
+      child = fork(fileURLToPath(entry), { env });
+      await once(child, 'exit');
+      if (!stopping) await sleep(RESTART_DELAY_MS);
+    }
+  }
+  const running = keepRunning();
+
+  return {
+    stop() {
+      stopping = true;
+      child?.kill('SIGTERM');
+      return running;
+    },
+  };
+}

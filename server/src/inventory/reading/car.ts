@@ -1,0 +1,77 @@
+import {
+  FEED_FIELD_LABELS,
+  FEED_FIELDS,
+  type FeedField,
+  type MileageUnit,
+  tidyVin,
+  type VehicleFields,
+  vehicleFieldsSchema,
+} from '@lotlap/domain';
+
+/** What a row says about a car. A blank cell is left out, so that it never wipes what someone typed. */
+export type FeedCar = { row: number; fields: VehicleFields; hasStockNo: boolean };
+
+const NO_VALUE = /^(#?n\/a|null|none|unknown|[-–—]+)$/i;
+/** What a title says when the odometer cannot be relied on. */
+const NO_MILEAGE = /^(exempt|tmu|na|nan)$/i;
+
+/** Spreadsheets guard leading zeros as ="00123" or '00123. */
+function tidyCell(cell: string) {
+  const text = cell
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^="(.*)"$|^'(\d+)$/, '$1$2')
+    .normalize();
+  return NO_VALUE.test(text) ? '' : text;
+}
+
+function unitIn(text: string): MileageUnit | undefined {
+  if (/(kms?|kilomet(er|re)s?)\W*$/i.test(text)) return 'km';
+  return /(mi|miles?)\W*$/i.test(text) ? 'mi' : undefined;
+}
+
+const withoutDecimals = (number: string) => number.replace(/(?<=\d)[.,]\d{1,2}$/, '');
+
+/** Reads one row, or says why it cannot be used. */
+export function readCar(
+  row: number,
+  cellOf: (field: FeedField) => string,
+  mileageHeader: string,
+): FeedCar | string {
+  const cells = Object.fromEntries(
+    FEED_FIELDS.map((field) => [field, tidyCell(cellOf(field).slice(0, 1000))]),
+  ) as Record<FeedField, string>;
+  const quote = (field: FeedField) =>
+    cells[field] ? `: "${cells[field].slice(0, 40).replace(/\p{C}/gu, '')}"` : '';
+
+  const garbled = FEED_FIELDS.find((field) => cells[field].includes('\ufffd'));
+  if (garbled)
+    return `${FEED_FIELD_LABELS[garbled]} has unreadable letters${quote(garbled)}. Save the file as CSV UTF-8`;
+  if (/^\d([.,]\d+)?E\+\d+$/i.test(cells.stockNo))
+    return `A spreadsheet has rounded the stock number${quote('stockNo')}`;
+
+  const mileage = NO_MILEAGE.test(cells.mileage)
+    ? ''
+    : withoutDecimals(cells.mileage.replace(/ ?(mi|miles?|kms?|kilomet(er|re)s?)\.?$/i, ''));
+  const namedUnit =
+    unitIn(cells.mileageUnit) ??
+    ({ k: 'km', m: 'mi' } as const)[cells.mileageUnit.toLowerCase() as 'k' | 'm'];
+  if (mileage && cells.mileageUnit && !namedUnit)
+    return `The mileage unit must be mi or km${quote('mileageUnit')}`;
+
+  const vin = tidyVin(cells.vin);
+  const hasStockNo = Boolean(cells.stockNo) && tidyVin(cells.stockNo) !== vin;
+  const { data, error } = vehicleFieldsSchema.safeParse({
+    vin,
+    stockNo: hasStockNo ? cells.stockNo : vin.slice(-8),
+    year: withoutDecimals(cells.year),
+    make: cells.make,
+    model: cells.model,
+    ...(cells.trim && { trim: cells.trim }),
+    ...(cells.color && { color: cells.color }),
+    ...(mileage && { mileage, mileageUnit: unitIn(cells.mileage) ?? namedUnit ?? unitIn(mileageHeader) }),
+  });
+  if (data) return { row, fields: data, hasStockNo };
+  const { message, path } = error.issues[0]!;
+  return message + quote(path[0] as FeedField);
+}

@@ -1,0 +1,40 @@
+import { measureMotion } from '@lotlap/imaging/motion';
+import { and, eq, isNull } from 'drizzle-orm';
+import { spins, type SpinSet, type VehicleRow, vehicles } from '../db/schema/index.ts';
+import type { Job } from '../jobs/queue.ts';
+import { withBundle } from '../media/bundles.ts';
+import { FILES, keyOf } from '../media/files.ts';
+import type { Stores } from '../services.ts';
+import { stillWanted } from '../vehicles/records.ts';
+import { framesIn, setOf } from './finished.ts';
+
+/** The optical flow round a finished spin. A job measures it after each Save; whoever needs it sooner measures it. */
+export async function motionOf(stores: Stores, vehicle: VehicleRow, set: SpinSet) {
+  const { db, storage } = stores;
+  const current = eq(spins.picturesBundle, set.bundle);
+  const [spin] = await db.select({ stored: spins.motionBundle }).from(spins).where(current);
+  if (spin?.stored) return storage.read(keyOf(spin.stored, FILES.motion));
+
+  const motion = await measureMotion(framesIn(storage, set));
+  await withBundle(stores, { dealershipId: vehicle.dealershipId, vehicleId: vehicle.id }, async (bundle) => {
+    await bundle.put(FILES.motion, motion);
+    await db
+      .update(spins)
+      .set({ motionBundle: bundle.id })
+      .where(and(current, isNull(spins.motionBundle)));
+  });
+  return motion;
+}
+
+export const measureMotionJob: Job<'measure_motion'> = {
+  async run(services, { picturesBundle }) {
+    const { spin, vehicle } = await stillWanted(
+      services.db
+        .select({ spin: spins, vehicle: vehicles })
+        .from(spins)
+        .innerJoin(vehicles, eq(vehicles.id, spins.vehicleId))
+        .where(eq(spins.picturesBundle, picturesBundle)),
+    );
+    await motionOf(services, vehicle, setOf(spin)!);
+  },
+};

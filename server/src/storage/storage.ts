@@ -1,0 +1,22 @@
+import type { Readable } from 'node:stream';
+
+/** Both ends are included. */
+export type ByteRange = { start: number; end: number };
+
+/** A key is `folder/name`. A file appears whole and durable, or not at all, and is never overwritten. */
+export interface Storage {
+  put(key: string, content: Buffer | { path: string }): Promise<void>;
+  /** Rejects with `MissingFile`. */
+  read(key: string): Promise<Buffer>;
+  /** Rejects with `MissingFile`. */
+  stream(key: string, range?: ByteRange): Promise<Readable>;
+  /** Every key, or those of one folder. */
+  list(folder?: string): AsyncIterable<string>;
+  removeFolder(folder: string): Promise<void>;
+}
+
+export class MissingFile extends Error {
+  constructor(key: string) {
+    super(`${key} is not in storage`);
+  }
+}

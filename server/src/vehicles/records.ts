@@ -1,0 +1,73 @@
+import { statusAfter, type VehicleEvent, type VehicleFacts } from '@lotlap/domain';
+import { and, eq } from 'drizzle-orm';
+import type { Caller } from '../auth/access.ts';
+import type { Db } from '../db/connect.ts';
+import { one } from '../db/query.ts';
+import { type VehicleRow, vehicles } from '../db/schema/index.ts';
+import { Superseded } from '../jobs/queue.ts';
+
+/** A record's id with the dealership that asks for it. */
+export type Ref = { id: string; dealershipId: string };
+
+export const refOf = ({ caller, params }: { caller: Caller; params: { id: string } }): Ref => ({
+  id: params.id,
+  dealershipId: caller.dealershipId,
+});
+
+const select = (db: Db, { id, dealershipId }: Ref) =>
+  db
+    .select()
+    .from(vehicles)
+    .where(and(eq(vehicles.id, id), eq(vehicles.dealershipId, dealershipId)));
+
+export const getVehicle = (db: Db, ref: Ref) => one(select(db, ref), 'Vehicle');
+
+type Change<Result> = (tx: Db, vehicle: VehicleRow) => Promise<Result>;
+
+/** Every write to a vehicle or its parts goes through here, so that they take turns. */
+export const withVehicle = <Result>(db: Db, ref: Ref, change: Change<Result>) =>
+  db.transaction(async (tx) => change(tx, await one(select(tx, ref).for('update'), 'Vehicle')));
+
+/** For a job, whose work is no longer wanted when its row is gone. */
+export async function stillWanted<Row>(query: PromiseLike<Row[]>) {
+  const [row] = await query;
+  if (!row) throw new Superseded();
+  return row;
+}
+
+/** Applies an event to a locked vehicle, and to the row that is passed in. */
+export async function moveVehicle(
+  tx: Db,
+  vehicle: VehicleRow,
+  event: VehicleEvent,
+  changes: Partial<VehicleRow> = {},
+) {
+  const next = {
+    ...changes,
+    status: statusAfter(vehicle.status, event),
+    leftPublished: false,
+    updatedAt: new Date(),
+  };
+  await tx.update(vehicles).set(next).where(eq(vehicles.id, vehicle.id));
+  Object.assign(vehicle, next);
+}
+
+export function factsOf({
+  vin,
+  stockNo,
+  year,
+  make,
+  model,
+  trim,
+  color,
+  mileage,
+  mileageUnit,
+}: VehicleFacts): VehicleFacts {
+  return { vin, stockNo, year, make, model, trim, color, mileage, mileageUnit };
+}
+
+/** Whether applying `changes` would alter `current`. */
+export const differs = <Row extends object>(current: Row, changes: Partial<Row>) =>
+  Object.entries(changes).some(
+    ([name, value]) => value !== undefined && value !== current[name as keyof Row],
+  );

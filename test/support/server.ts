@@ -1,0 +1,53 @@
+import { openServices, readSettings, type Services, startApi } from '@lotlap/server';
+import { startWorker } from '../../server/src/jobs/worker.ts';
+import { builtWebApp } from './builds.ts';
+import { caller, dealersOf } from './dealers.ts';
+import { createEnvironment, type Variables } from './environment.ts';
+
+type Options = {
+  /** Default true. Without it jobs wait, until `startWorker()`. */
+  worker?: boolean;
+  /** Serves the production web export at /app/. Default false. */
+  webApp?: boolean;
+  settings?: Variables;
+  /** Replaces some of the real services. */
+  handIn?(real: Services): Partial<Services>;
+};
+
+/** The real API and worker in this process, on a throw-away database. */
+export async function startServer({ worker = true, webApp = false, settings, handIn }: Options = {}) {
+  const environment = await createEnvironment({
+    WEB_APP_DIR: webApp ? await builtWebApp() : undefined,
+    ...settings,
+  });
+  const real = await openServices(readSettings(environment.variables));
+  const services = { ...real, ...handIn?.(real) };
+  const url = services.settings.PUBLIC_URL;
+  const running = new Set([await startApi(services)]);
+
+  async function addWorker() {
+    const started = await startWorker(services, (error) => console.error(error));
+    running.add(started);
+    return { stop: () => (running.delete(started), started.stop()) };
+  }
+  if (worker) await addWorker();
+
+  const sql = async (text: string, values?: unknown[]) =>
+    (await services.db.$client.query(text, values)).rows;
+
+  return {
+    url,
+    services,
+    sql,
+    mailbox: environment.mailbox,
+    /** With no session. */
+    call: caller(url),
+    startWorker: addWorker,
+    ...dealersOf(services, environment.mailbox),
+    async stop() {
+      await Promise.all([...running].map((part) => part.stop()));
+      await services.db.$client.end();
+      await environment.remove();
+    },
+  };
+}
