@@ -1,0 +1,65 @@
+import { groupByPanel, vehicleTitle } from '@lotlap/domain';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/Layout';
+import { ListCard } from '@/components/ListCard';
+import { Screen } from '@/components/Screen';
+import { Helper, Section } from '@/components/Section';
+import { SeverityChip } from '@/components/SeverityChip';
+import { Thumbnail } from '@/components/Thumbnail';
+import { useDamageReport } from '@/hooks/useDamageReport';
+import { pictureOfPlace } from '@/sync/report';
+import { joinFacts } from '@/utils/text';
+import { type VehicleScreenProps, withVehicle } from './withVehicle';
+
+function Report({ vehicle, navigation }: VehicleScreenProps<'DamageReport'>) {
+  const { generate, obstacle } = useDamageReport(vehicle);
+  const groups = groupByPanel(vehicle.hotspots.map((hotspot) => ({ hotspot })));
+  const footer = (
+    <>
+      {obstacle !== null && <Helper centered>{obstacle}</Helper>}
+      <Button
+        label="Generate report"
+        icon="file-text"
+        disabled={obstacle !== null}
+        busy={generate.busy}
+        onPress={() => generate.run()}
+      />
+    </>
+  );
+  return (
+    <Screen title="Damage report" footer={footer}>
+      <Helper>{joinFacts(vehicleTitle(vehicle), vehicle.vin)}</Helper>
+      {groups.length === 0 && (
+        <EmptyState
+          icon="check-circle"
+          title="No damage is marked"
+          message="The report will say so. To add a finding, tap the car on the Hotspots tab."
+        />
+      )}
+      {groups.map(({ panel, items }) => (
+        <Section key={panel} title={panel}>
+          {items.map(({ hotspot, number }) => {
+            const { id, title, note, severity, photoKey, photoUrl } = hotspot;
+            const picture = photoKey ? { photoKey, url: photoUrl } : pictureOfPlace(vehicle, hotspot);
+            return (
+              <ListCard
+                key={id}
+                title={`${number}. ${title}`}
+                detail={note}
+                leading={<Thumbnail width={88} photoKey={picture?.photoKey} url={picture?.url} />}
+                onPress={() => navigation.navigate('Hotspot', { vehicleId: vehicle.id, hotspotId: id })}
+              >
+                <Row>
+                  <SeverityChip severity={severity} />
+                </Row>
+              </ListCard>
+            );
+          })}
+        </Section>
+      ))}
+    </Screen>
+  );
+}
+
+export const DamageReport = withVehicle(Report);

@@ -1,0 +1,49 @@
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '@/components/Notice';
+import { ProgressBar } from '@/components/ProgressBar';
+import { ScrollPage } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { UploadNotice } from '@/components/UploadNotice';
+import { useOnline } from '@/context/ServicesContext';
+import type { LotVehicle } from '@/sync/lot';
+
+export type TabProps = { vehicle: LotVehicle };
+
+/** A tab's scrolling page, led by what is happening to the vehicle. */
+export function TabPage({ vehicle, children }: TabProps & { children: ReactNode }) {
+  const { status, spin, unsent, detailed, frames } = vehicle;
+  const online = useOnline();
+  const { key } = useRoute();
+  const chosen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  const unknown = !detailed && frames.length === 0;
+  const processing = status === 'processing' && !unsent.some(({ change }) => change.type === 'saveSpin');
+  return (
+    <View style={chosen ? styles.shown : styles.hidden}>
+      <ScrollPage>
+        <UploadNotice vehicle={vehicle} />
+        {processing && (
+          <Notice
+            icon="zap"
+            title="Processing the spin"
+            message="You can add hotspots or start the next car meanwhile."
+          >
+            <ProgressBar label="Processed" fraction={spin?.progress ?? 0} />
+          </Notice>
+        )}
+        {status === 'failed' && <Notice tone="error" title="Processing failed" message={spin?.error} />}
+        {unknown && !online && (
+          <Notice
+            tone="warning"
+            message="This vehicle's photos and hotspots are on the server. They load when you are back online."
+          />
+        )}
+        {unknown && online ? <Skeleton /> : children}
+      </ScrollPage>
+    </View>
+  );
+}
+
+// A browser only stacks the other tabs underneath, where the Tab key would still reach them.
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

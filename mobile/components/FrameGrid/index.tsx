@@ -1,0 +1,121 @@
+import { type Frame, FRAME_FAULT_LABELS, type FrameKind } from '@lotlap/domain';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { FaultList } from '@/components/FaultList';
+import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { Section } from '@/components/Section';
+import { Sheet } from '@/components/Sheet';
+import { Thumbnail } from '@/components/Thumbnail';
+import { Touchable } from '@/components/Touchable';
+import { colors, space } from '@/constants/theme';
+import { useShoot } from '@/hooks/useShoot';
+import type { LotVehicle } from '@/sync/lot';
+import { entryOfPhoto, type UploadState, uploadStateOf } from '@/sync/progress';
+import { frameName, lapOf, type PictureSource, sourceOf } from '@/utils/frames';
+import { countOf } from '@/utils/text';
+
+const STATES = {
+  missing: { label: 'Not shot', tone: 'hint' },
+  pending: { label: 'Waiting', tone: 'warning' },
+  uploading: { label: 'Uploading', tone: 'info' },
+  done: { label: 'Done', tone: 'link' },
+  error: { label: 'Failed', tone: 'error' },
+} as const;
+
+type CellProps = PictureSource & {
+  index: number;
+  state: UploadState | 'missing';
+  onOpen: (index: number) => void;
+};
+
+const Cell = memo(function Cell({ index, state, onOpen, ...source }: CellProps) {
+  const { label, tone } = STATES[state];
+  return (
+    <Touchable aria-label={`Frame ${index + 1}: ${label}`} style={styles.cell} onPress={() => onOpen(index)}>
+      <Thumbnail width="100%" {...source}>
+        <Icon name="camera" size={18} tone="outline" />
+      </Thumbnail>
+      <AppText size="caption" weight="semibold" tone="inverse" style={styles.number}>
+        {index + 1}
+      </AppText>
+      <AppText size="caption" weight="medium" tone={tone} maxFontSizeMultiplier={1.2} centered>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
+
+/** Each frame of a lap with its upload state, led by those that need another look. */
+export function FrameGrid({ vehicle, kind }: { vehicle: LotVehicle; kind: FrameKind }) {
+  const shoot = useShoot(vehicle);
+  const [opened, setOpened] = useState<number | null>(null);
+  const lap = lapOf(vehicle, kind);
+  const stateOf = (frame: Frame | null) => (frame ? uploadStateOf(vehicle.unsent, frame.id) : 'missing');
+  const faulty = lap.flatMap((frame) => (frame?.fault ? frame : []));
+  const frame = opened === null ? null : lap[opened];
+  const problem = frame && entryOfPhoto(vehicle.unsent, frame.id)?.problem;
+
+  function retake(index: number) {
+    setOpened(null);
+    shoot(kind, index);
+  }
+
+  return (
+    <>
+      {faulty.length > 0 && (
+        <Section title={`${countOf(faulty.length, 'frame')} to check`}>
+          <FaultList
+            frames={faulty}
+            angleCount={vehicle.angleCount}
+            onRetake={({ index }) => retake(index)}
+          />
+        </Section>
+      )}
+      <Section
+        title="Frames"
+        helper={`${lap.filter((each) => stateOf(each) === 'done').length} of ${lap.length} uploaded. Tap one to retake it.`}
+      >
+        <View style={styles.grid}>
+          {lap.map((each, index) => (
+            <Cell
+              key={index}
+              index={index}
+              state={stateOf(each)}
+              onOpen={setOpened}
+              {...(each && sourceOf(each))}
+            />
+          ))}
+        </View>
+      </Section>
+      {opened !== null && (
+        <Sheet title={frameName({ kind, index: opened }, vehicle.angleCount)} onClose={() => setOpened(null)}>
+          {frame && <Thumbnail width="100%" fit="contain" {...sourceOf(frame)} />}
+          {frame?.fault && <Notice tone="warning" message={FRAME_FAULT_LABELS[frame.fault]} />}
+          {problem && <Notice tone="error" title="Upload failed" message={problem.message} />}
+          <Button
+            label={frame ? 'Retake' : 'Shoot this angle'}
+            icon="camera"
+            onPress={() => retake(opened)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.hair },
+  cell: { width: '25%', gap: 2, padding: space.hair },
+  number: {
+    position: 'absolute',
+    top: space.row,
+    left: space.row,
+    overflow: 'hidden',
+    paddingHorizontal: space.hair,
+    borderRadius: 4,
+    backgroundColor: colors.scrim,
+  },
+});

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { Card } from '@/components/Card';
+import { Column } from '@/components/Layout';
+import { colors, radius, space } from '@/constants/theme';
+
+/** List cards that are still loading, three by default. Reanimated holds the pulse under reduced motion. */
+export function Skeleton({ rows = 3 }: { rows?: number }) {
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: 600 }), -1, true));
+  }, [opacity]);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.list, pulse]}>
+      {Array.from({ length: rows }, (_, row) => (
+        <Card key={row} style={styles.row}>
+          <View style={[styles.block, styles.picture]} />
+          <Column grow>
+            <View style={[styles.block, styles.title]} />
+            <View style={[styles.block, styles.detail]} />
+          </Column>
+        </Card>
+      ))}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.row },
+  row: { flexDirection: 'row', alignItems: 'center', borderColor: colors.rule },
+  block: { borderRadius: radius.field, backgroundColor: colors.rule },
+  picture: { width: 96, height: 72 },
+  title: { width: '75%', height: 16 },
+  detail: { width: '45%', height: 14 },
+});

@@ -1,0 +1,34 @@
+import type { Size } from '@lotlap/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, radius } from '@/constants/theme';
+import { useSize } from '@/hooks/useSize';
+
+const MAX_WINDOW_SHARE = 0.58;
+
+type StageProps = { aspect: number; children: (size: Size) => ReactNode };
+
+/** A picture's frame: as wide as its column, unless that would push the controls off the screen. */
+export function Stage({ aspect, children }: StageProps) {
+  const [size, onLayout] = useSize();
+  const maxWidth = useWindowDimensions().height * MAX_WINDOW_SHARE * aspect;
+  return (
+    <View style={[styles.frame, { maxWidth }]}>
+      <View style={{ aspectRatio: aspect }} onLayout={onLayout}>
+        {children(size)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: '100%',
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.button,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Layout';
+import type { ColorRole } from '@/constants/theme';
+
+type StepperProps = {
+  label: string;
+  /** Defaults to strong. */
+  tone?: ColorRole;
+  onStep: (by: 1 | -1) => void;
+};
+
+/** One angle at a time, for when a drag is too coarse or not possible. */
+export function Stepper({ label, tone = 'strong', onStep }: StepperProps) {
+  return (
+    <Row style={styles.row}>
+      <IconButton icon="chevron-left" label="Previous angle" tone={tone} onPress={() => onStep(-1)} />
+      <AppText size="small" weight="medium" tone={tone} centered style={styles.label}>
+        {label}
+      </AppText>
+      <IconButton icon="chevron-right" label="Next angle" tone={tone} onPress={() => onStep(1)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { width: 280, maxWidth: '100%', alignSelf: 'center' },
+  label: { flex: 1, fontVariant: ['tabular-nums'] },
+});

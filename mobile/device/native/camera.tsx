@@ -1,0 +1,47 @@
+import { Camera as ExpoCamera, CameraView, type PermissionResponse } from 'expo-camera';
+import { useRef } from 'react';
+import { Linking, Platform, StyleSheet } from 'react-native';
+import { JPEG_QUALITY, PICTURE_ASPECTS } from '@/constants/capture';
+import type { Camera, Permission, Photo, ViewfinderProps } from '../types';
+
+/** iOS takes only its presets. Android takes the nearest smaller size. */
+const PICTURE_SIZES = { exterior: '3840x2160', interior: Platform.OS === 'ios' ? 'Photo' : '4032x3024' };
+
+const permissionOf = ({ granted, status }: PermissionResponse): Permission =>
+  granted ? 'granted' : status === 'undetermined' ? 'undecided' : 'denied';
+
+function Viewfinder({ kind, onReady, onError }: ViewfinderProps) {
+  const view = useRef<CameraView>(null);
+  const aspect = PICTURE_ASPECTS[kind];
+
+  async function shoot(): Promise<Photo> {
+    if (!view.current) throw new Error('The camera is closed');
+    const { uri, width, height } = await view.current.takePictureAsync({
+      quality: JPEG_QUALITY,
+      shutterSound: false,
+      skipProcessing: true,
+    });
+    // Unprocessed, an Android photo reports the sensor's sides and is turned by its EXIF tag alone.
+    const turned = width > height !== aspect > 1;
+    return { uri, name: 'photo.jpg', width: turned ? height : width, height: turned ? width : height };
+  }
+
+  return (
+    <CameraView
+      ref={view}
+      facing="back"
+      animateShutter={false}
+      pictureSize={PICTURE_SIZES[kind]}
+      style={StyleSheet.absoluteFill}
+      onCameraReady={() => onReady({ aspect, shoot })}
+      onMountError={({ message }) => onError(message)}
+    />
+  );
+}
+
+export const camera: Camera = {
+  permission: async () => permissionOf(await ExpoCamera.getCameraPermissionsAsync()),
+  ask: async () => permissionOf(await ExpoCamera.requestCameraPermissionsAsync()),
+  openSettings: () => Linking.openSettings(),
+  Viewfinder,
+};

@@ -1,0 +1,132 @@
+import {
+  type AngleCount,
+  type HotspotFields,
+  MAX_HOTSPOTS,
+  Refusal,
+  requirePanoramaShape,
+  type SpinSettings,
+  stockTakenMessage,
+  type VehicleChanges,
+  type VehicleFields,
+} from '@lotlap/domain';
+import type { Photo } from '@/device/types';
+import { type Change, type Entry, type FrameFacts, setsFacts } from './changes';
+import type { Lot } from './lot';
+
+/** How long a form waits to hear that its stock number is free. After that, a refusal pauses the vehicle. */
+const VERDICT_WAIT_MS = 2_500;
+
+export type Shot = Omit<FrameFacts, 'capturedAt' | 'angleCount'> & { photo: Photo };
+
+const stockTaken = (message: string) => new Refusal('stock_taken', message, { stockNo: message });
+
+/** Sending only what differs lets two people edit different fields of one thing. */
+export function changedFields<Fields extends object>(before: Record<keyof Fields, unknown>, after: Fields) {
+  const changed = Object.entries(after).filter(
+    ([name, value]) => value !== undefined && value !== before[name as keyof Fields],
+  );
+  return Object.fromEntries(changed) as Partial<Fields>;
+}
+
+/** Everything a user can do to a vehicle with no network. Each resolves once the change is safely stored. */
+export function createEdits(lot: Lot) {
+  const { outbox, library } = lot;
+  const { clock, connection, newId } = lot.parts;
+
+  function vehicleOf(id: string) {
+    const vehicle = lot.vehicle(id);
+    if (!vehicle) throw new Refusal('deleted', 'This vehicle has been deleted');
+    return vehicle;
+  }
+
+  /** The entry as it stands after its first try, or undefined once it is sent. */
+  const verdictOn = ({ id, vehicleId }: Entry) =>
+    new Promise<Entry | undefined>((resolve) => {
+      const check = (timedOut = false) => {
+        const entry = outbox.of(vehicleId).find((other) => other.id === id);
+        if (!timedOut && connection.online && entry && !entry.problem && entry.failures === 0) return;
+        stops.forEach((stop) => stop());
+        resolve(entry);
+      };
+      const stops = [outbox.subscribe(check), clock.after(VERDICT_WAIT_MS, () => check(true))];
+      check();
+    });
+
+  async function submitFacts(id: string, change: Extract<Change, { type: 'addVehicle' | 'editVehicle' }>) {
+    const { stockNo } = change.fields;
+    if (!stockNo) return void (await lot.submit(id, change));
+
+    // Online, the server knows better than a row that may be old.
+    const holder = lot
+      .all()
+      .find((other) => other.id !== id && other.stockNo.toLowerCase() === stockNo.toLowerCase());
+    if (holder && !connection.online) throw stockTaken(stockTakenMessage(stockNo));
+
+    for (const entry of outbox.of(id)) {
+      const earlier = entry.change;
+      if (!setsFacts(earlier) || !earlier.fields.stockNo) continue;
+      await outbox.retry(entry, { ...earlier, fields: { ...earlier.fields, stockNo } } as Change);
+    }
+    const entry = await verdictOn(await lot.submit(id, change));
+    const refusal = outbox.of(id).find(({ problem }) => problem?.code === 'stock_taken')?.problem;
+    if (!entry || !refusal) return;
+    await outbox.discard([entry]);
+    throw stockTaken(refusal.message);
+  }
+
+  async function submitPhoto(id: string, photo: Photo, change: Extract<Change, { photoId: string }>) {
+    await library.keep(change, photo.uri);
+    await lot.submit(id, change);
+  }
+
+  const sizeOf = ({ width, height }: Photo) => ({ width, height });
+
+  return {
+    async addVehicle(fields: VehicleFields, angleCount: AngleCount) {
+      const id = newId();
+      await submitFacts(id, { type: 'addVehicle', fields: { ...fields, angleCount } });
+      return id;
+    },
+
+    async editVehicle(id: string, fields: VehicleChanges) {
+      if (Object.keys(fields).length > 0) await submitFacts(id, { type: 'editVehicle', fields });
+    },
+
+    deleteVehicle: (id: string) => lot.submit(id, { type: 'deleteVehicle' }),
+
+    async addFrame(id: string, { photo, ...shot }: Shot) {
+      const { frames, angleCount } = vehicleOf(id);
+      const old = frames.find(({ kind, index }) => kind === shot.kind && index === shot.index);
+      // The later photo wins, so a retake must be later even if this phone's clock runs behind another's.
+      const capturedAt = new Date(
+        Math.max(clock.now(), old ? Date.parse(old.capturedAt) + 1 : 0),
+      ).toISOString();
+      const facts = { ...shot, capturedAt, angleCount };
+      await submitPhoto(id, photo, { type: 'frame', photoId: newId(), size: sizeOf(photo), facts });
+    },
+
+    async importPanorama(id: string, photo: Photo) {
+      if (photo.width > 0) requirePanoramaShape(photo);
+      await submitPhoto(id, photo, { type: 'panorama', photoId: newId(), size: sizeOf(photo) });
+    },
+
+    saveSpin: (id: string, settings: SpinSettings) => lot.submit(id, { type: 'saveSpin', settings }),
+
+    async addHotspot(id: string, hotspotId: string, fields: HotspotFields) {
+      if (vehicleOf(id).hotspots.length >= MAX_HOTSPOTS)
+        throw new Refusal('invalid', `A vehicle can have at most ${MAX_HOTSPOTS} hotspots`);
+      await lot.submit(id, { type: 'addHotspot', hotspotId, fields });
+    },
+
+    async editHotspot(id: string, hotspotId: string, { target, ...fields }: Partial<HotspotFields>) {
+      if (Object.keys(fields).length > 0) await lot.submit(id, { type: 'editHotspot', hotspotId, fields });
+    },
+
+    setCloseup: (id: string, hotspotId: string, photo: Photo) =>
+      submitPhoto(id, photo, { type: 'closeup', hotspotId, photoId: newId() }),
+
+    deleteHotspot: (id: string, hotspotId: string) => lot.submit(id, { type: 'deleteHotspot', hotspotId }),
+  };
+}
+
+export type Edits = ReturnType<typeof createEdits>;

@@ -1,0 +1,52 @@
+import {
+  type Frame,
+  frameCountOf,
+  type FrameKind,
+  type Size,
+  type SpinPictures,
+  type VehicleDetail,
+  viewName,
+} from '@lotlap/domain';
+
+/** A picture that may be on this device, under its key, or on the server, or both. */
+export type PictureSource = { photoKey?: string | null; url?: string | null };
+
+export type Turntable = { aspect: number; pictures: ((PictureSource & { largeUrl?: string }) | null)[] };
+
+const USUAL_ASPECT = 4 / 3;
+
+export const aspectOf = (size?: Size | null) => (size?.width ? size.width / size.height : USUAL_ASPECT);
+
+/** One slot for each angle. */
+export function lapOf({ frames, angleCount }: VehicleDetail, kind: FrameKind) {
+  const lap = Array.from<unknown, Frame | null>({ length: frameCountOf(kind, angleCount) }, () => null);
+  for (const frame of frames) if (frame.kind === kind && frame.index < lap.length) lap[frame.index] = frame;
+  return lap;
+}
+
+export const isWhole = (vehicle: VehicleDetail, kind: FrameKind) => !lapOf(vehicle, kind).includes(null);
+
+export const sourceOf = (frame: Frame): PictureSource => ({ photoKey: frame.id, url: frame.previewUrl });
+
+export const frameName = ({ kind, index }: Pick<Frame, 'kind' | 'index'>, angleCount: number) =>
+  kind === 'exterior' ? `Frame ${index + 1} · ${viewName(index, angleCount)}` : `Interior frame ${index + 1}`;
+
+export function originalTurntable(vehicle: VehicleDetail): Turntable {
+  const lap = lapOf(vehicle, 'exterior');
+  return { aspect: aspectOf(lap.find(Boolean)), pictures: lap.map((frame) => frame && sourceOf(frame)) };
+}
+
+export const finishedTurntable = (pictures: SpinPictures): Turntable => ({
+  aspect: aspectOf(pictures),
+  pictures: pictures.frames.map(({ smallUrl, url }) => ({ url: smallUrl, largeUrl: url })),
+});
+
+/** The processed pictures, unless newer photos or settings are on their way to replace them. */
+export const finishedPictures = ({ status, spin }: VehicleDetail) =>
+  status === 'ready' || status === 'published' ? (spin?.pictures ?? null) : null;
+
+/** The largest size of a shape that fits in a box. */
+export function fitInside(box: Size, aspect: number): Size {
+  const width = Math.min(box.width, box.height * aspect);
+  return { width, height: width / aspect };
+}
