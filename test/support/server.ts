@@ -43,6 +43,11 @@ export async function startServer({ worker = true, webApp = false, settings, han
     /** With no session. */
     call: caller(url),
     startWorker: addWorker,
+    /** Brings forward every job that waits to be tried again. */
+    skipWaits: () =>
+      sql(
+        'select graphile_worker.reschedule_jobs(array_agg(id), now()) from graphile_worker.jobs where run_at > now()',
+      ),
     ...dealersOf(services, environment.mailbox),
     async stop() {
       await Promise.all([...running].map((part) => part.stop()));

@@ -46,6 +46,7 @@ export async function applyFeed(tx: Db, dealershipId: string, feed: FeedContent,
       tx,
       dealershipId,
       matches.flatMap(({ car, facts }) => (car ? [] : facts)),
+      scheduled,
     );
   } catch (error) {
     throw violates(error, STOCK_INDEX)

@@ -59,11 +59,11 @@ const FACT_VALUES = sql`car.vin, car."stockNo", car.year, car.make, car.model, c
 
 const rowsOf = (rows: object[]) => sql`json_to_recordset(${JSON.stringify(rows)}::json)`;
 
-export async function addCars(tx: Db, dealershipId: string, cars: VehicleFacts[]) {
+export async function addCars(tx: Db, dealershipId: string, cars: VehicleFacts[], inFeed: boolean) {
   const { defaultAngles } = await getDealership(tx, dealershipId);
   await tx.execute(sql`
-    insert into vehicles (${FACT_COLUMNS}, public_slug, dealership_id, angle_count)
-    select ${FACT_VALUES}, car.slug, ${dealershipId}, ${defaultAngles}
+    insert into vehicles (${FACT_COLUMNS}, public_slug, dealership_id, angle_count, in_feed)
+    select ${FACT_VALUES}, car.slug, ${dealershipId}, ${defaultAngles}, ${inFeed}
     from ${rowsOf(cars.map((facts) => ({ ...facts, slug: newSlug() })))} as car(${FACT_TYPES}, slug text)`);
 }
 

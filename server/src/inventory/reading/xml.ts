@@ -67,14 +67,15 @@ async function survey(file: string) {
   }
 
   const [vinPath = '', { vins } = { vins: 0 }] = [...seen].sort((a, b) => b[1].vins - a[1].vins)[0] ?? [];
-  if (vins === 0)
+  const steps = vinPath.split('/');
+  const ancestors = steps.map((_, depth) => steps.slice(0, depth).join('/')).slice(2);
+  if (vins === 0 || !seen.has(ancestors.at(-1)!)) {
     throw new Refusal(
       'unreadable',
       broken ? `The XML is broken at line ${broken}` : 'The file lists no vehicle with a 17-character VIN',
     );
+  }
 
-  const steps = vinPath.split('/');
-  const ancestors = steps.map((_, depth) => steps.slice(0, depth).join('/')).slice(2);
   const perCar = seen.get(ancestors.at(-1)!)?.count ?? 1;
   const record =
     ancestors.find((path) => perCar > 1 && seen.get(path) && seen.get(path)!.count >= perCar) ??

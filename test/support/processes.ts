@@ -1,0 +1,52 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { until } from '@lotlap/dev/client';
+import type { Variables } from './environment.ts';
+import { ROOT } from './prepared.ts';
+
+export function startProgram(command: string, args: string[], variables: Variables = {}, cwd = ROOT) {
+  const { PATH, HOME } = process.env;
+  const child = spawn(command, args, {
+    cwd,
+    env: { PATH, HOME, ...variables } as Variables as NodeJS.ProcessEnv,
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const exited = once(child, 'close').then(([code]) => code as number | null);
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+
+  const waitFor = (check: () => unknown) =>
+    until(async () => {
+      if (await check()) return true;
+      if (child.exitCode !== null) throw new Error(`${command} ended early: ${output}`);
+    });
+
+  return {
+    pid: child.pid!,
+    exited,
+    output: () => output,
+    isRunning: () => child.exitCode === null && child.signalCode === null,
+    says: (text: string) => waitFor(() => output.includes(text)),
+    listensOn: (port: number) =>
+      waitFor(() => {
+        const socket = connect(port, '127.0.0.1');
+        return once(socket, 'connect').then(
+          () => socket.destroy(),
+          () => false,
+        );
+      }),
+    stop: (signal: NodeJS.Signals = 'SIGKILL') => (child.kill(signal), exited),
+  };
+}
+
+/** One of the server's production entry points. `worker-process` is a worker with no supervisor. */
+export const startEntry = (
+  name: 'serve' | 'work' | 'worker-process' | 'admin',
+  variables: Variables,
+  args: string[] = [],
+) =>
+  startProgram(process.execPath, ['--import', 'tsx', `server/src/entry/${name}.ts`, ...args], {
+    ...variables,
+    LOG_LEVEL: 'info',
+  });
