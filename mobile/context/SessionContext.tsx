@@ -4,7 +4,7 @@ import { Records } from '@/sync/records';
 import { useRequired } from './required';
 import { useServices } from './ServicesContext';
 
-const TOKEN_KEY = 'session-token';
+export const TOKEN_KEY = 'session-token';
 
 type SessionState = {
   restored: boolean;
