@@ -40,6 +40,7 @@ export const importPreviewSchema = importResultSchema.extend({
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 
 export const FEED_INTERVALS_HOURS = [1, 4, 24] as const;
+export const DEFAULT_FEED_INTERVAL_HOURS = 4;
 
 export const feedFieldsSchema = remoteFieldsSchema.extend({
   everyHours: z.literal(FEED_INTERVALS_HOURS, 'Choose 1, 4 or 24 hours').optional(),

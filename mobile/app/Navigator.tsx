@@ -11,9 +11,14 @@ import { RequestsProvider } from '@/context/RequestsProvider';
 import { useSession } from '@/context/SessionContext';
 import { UploadsProvider } from '@/context/UploadsContext';
 import { linkingUnder, type StackRoutes } from './routes';
+import { ApiKeys } from './screens/ApiKeys';
 import { Backgrounds } from './screens/Backgrounds';
 import { Capture } from './screens/Capture';
 import { DamageReport } from './screens/DamageReport';
+import { InventoryFeed } from './screens/Feed';
+import { FeedColumns } from './screens/Feed/FeedColumns';
+import { FeedFile } from './screens/Feed/FeedFile';
+import { FeedSource } from './screens/Feed/FeedSource';
 import { HotspotForm } from './screens/HotspotForm';
 import { ImportPhotos } from './screens/ImportPhotos';
 import { Inventory } from './screens/Inventory';
@@ -21,6 +26,8 @@ import { Settings } from './screens/Settings';
 import { SignIn } from './screens/SignIn';
 import { SpinEditor } from './screens/SpinEditor';
 import { Staff } from './screens/Staff';
+import { Targets } from './screens/Targets';
+import { TargetForm } from './screens/Targets/TargetForm';
 import { VehicleDetail } from './screens/VehicleDetail';
 import { EditVehicle, NewVehicle } from './screens/VehicleForm';
 
@@ -67,6 +74,13 @@ function SignedIn({ basePath }: NavigatorProps) {
         <Stack.Screen name="Settings" component={Settings} />
         <Stack.Screen name="Backgrounds" component={Backgrounds} />
         <Stack.Screen name="Staff" component={Staff} />
+        <Stack.Screen name="Targets" component={Targets} />
+        <Stack.Screen name="Target" component={TargetForm} />
+        <Stack.Screen name="Feed" component={InventoryFeed} />
+        <Stack.Screen name="FeedSource" component={FeedSource} />
+        <Stack.Screen name="FeedColumns" component={FeedColumns} />
+        <Stack.Screen name="FeedFile" component={FeedFile} />
+        <Stack.Screen name="ApiKeys" component={ApiKeys} />
       </Stack.Navigator>
     </NavigationContainer>
   );

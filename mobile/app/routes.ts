@@ -1,4 +1,4 @@
-import type { FrameKind, HotspotPlace } from '@lotlap/domain';
+import type { DeliveryTarget, FrameKind, HotspotPlace } from '@lotlap/domain';
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -22,6 +22,14 @@ export type StackRoutes = {
   Settings: undefined;
   Backgrounds: undefined;
   Staff: undefined;
+  Targets: undefined;
+  /** A new target has no id. */
+  Target: { kind: DeliveryTarget['kind']; targetId?: string };
+  Feed: undefined;
+  FeedSource: undefined;
+  FeedColumns: undefined;
+  FeedFile: undefined;
+  ApiKeys: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
@@ -59,6 +67,13 @@ export const linkingUnder = (basePath: string): LinkingOptions<StackRoutes> => (
       Settings: 'settings',
       Backgrounds: 'settings/backgrounds',
       Staff: 'settings/staff',
+      Targets: 'settings/targets',
+      Target: 'settings/targets/:kind(ftp|api)',
+      Feed: 'settings/feed',
+      FeedSource: 'settings/feed/source',
+      FeedColumns: 'settings/feed/columns',
+      FeedFile: 'settings/feed/file',
+      ApiKeys: 'settings/keys',
     },
   },
 });

@@ -17,6 +17,12 @@ import { optionsOf } from '@/utils/options';
 import { countOf, joinFacts } from '@/utils/text';
 import type { ScreenProps } from '../routes';
 
+const CONNECTIONS = [
+  { screen: 'Feed', icon: 'download', title: 'Inventory feed', detail: 'Bring cars in with no typing' },
+  { screen: 'Targets', icon: 'send', title: 'Delivery targets', detail: 'Send tours out by FTP or API' },
+  { screen: 'ApiKeys', icon: 'key', title: 'API keys', detail: 'For systems that call Lotlap' },
+] as const;
+
 function SignOutButton() {
   const signOut = useAction(useSession().signOut);
   const confirm = useConfirm();
@@ -80,6 +86,13 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
           />
         )}
       </Section>
+      {isOwner && (
+        <Section title="Connections">
+          {CONNECTIONS.map(({ screen, ...card }) => (
+            <ListCard key={screen} {...card} onPress={() => navigation.navigate(screen)} />
+          ))}
+        </Section>
+      )}
       <SignOutButton />
     </Screen>
   );

@@ -1,4 +1,10 @@
-import { type Feed, type FeedFields, isWebProtocol, Refusal } from '@lotlap/domain';
+import {
+  DEFAULT_FEED_INTERVAL_HOURS,
+  type Feed,
+  type FeedFields,
+  isWebProtocol,
+  Refusal,
+} from '@lotlap/domain';
 import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../db/connect.ts';
 import { inSeconds, one, takeTurn } from '../db/query.ts';
@@ -6,8 +12,6 @@ import { type FeedRow, feeds, vehicles } from '../db/schema/index.ts';
 import { enqueueAll } from '../jobs/queue.ts';
 import { blankRemote, changeRemote } from '../outbound/remote.ts';
 import type { Needs } from '../services.ts';
-
-const DEFAULT_INTERVAL_HOURS = 4;
 
 export const selectFeed = (db: Db, dealershipId: string) =>
   db.select().from(feeds).where(eq(feeds.dealershipId, dealershipId));
@@ -42,7 +46,7 @@ export const saveFeed = (
       current?.host === remote.host && current.path === remote.path && current.username === remote.username;
     if (!sameSource) await disownCars(tx, dealershipId);
     const {
-      everyHours = current?.everyHours ?? DEFAULT_INTERVAL_HOURS,
+      everyHours = current?.everyHours ?? DEFAULT_FEED_INTERVAL_HOURS,
       columns = sameSource ? current.columns : {},
     } = fields;
     const memory = sameSource && {

@@ -10,7 +10,7 @@ import { readFeedInThread } from './reading/in-thread.ts';
 import type { FeedContent } from './reading/read-feed.ts';
 import { recordSync } from './syncs.ts';
 
-const SAMPLE_CARS = 5;
+const SAMPLE_CARS = 3;
 
 /** Reads a file with the corrections that this dealership has made before. */
 export async function openFeed(db: Db, dealershipId: string, path: string, chosen?: ColumnMatch) {

@@ -7,6 +7,7 @@ import { useInventory } from '@/context/InventoryContext';
 import { useOnline } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/useAction';
 import { TabPage, type TabProps } from '../TabPage';
+import { Deliveries } from './Deliveries';
 import { Exports, TourZoom } from './Exports';
 import { Embeds, ShareLink } from './Sharing';
 
@@ -42,6 +43,7 @@ export function Outputs({ vehicle }: TabProps) {
       <Cells minWidth={380} gap="page">
         <Column gap="page">
           {vehicle.live && <ShareLink vehicle={vehicle} />}
+          <Deliveries vehicle={vehicle} />
           <Exports vehicle={vehicle} />
           <TourZoom vehicle={vehicle} />
         </Column>

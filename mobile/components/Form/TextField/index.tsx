@@ -10,6 +10,7 @@ type TextFieldProps<Values extends FieldValues, Output> = TextInputProps & {
   name: Path<Values>;
   label: string;
   helper?: string;
+  onLeave?: () => void;
 };
 
 export function TextField<Values extends FieldValues, Output>({
@@ -17,6 +18,7 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   label,
   helper,
+  onLeave,
   style,
   ...rest
 }: TextFieldProps<Values, Output>) {
@@ -40,6 +42,7 @@ export function TextField<Values extends FieldValues, Output>({
         onFocus={() => setFocused(true)}
         onBlur={() => {
           setFocused(false);
+          onLeave?.();
           onBlur();
         }}
         {...rest}
