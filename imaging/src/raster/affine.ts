@@ -1,0 +1,31 @@
+import { type Affine, mapPoint, type Point, type Size } from '@lotlap/domain/geometry';
+
+export const shift = (x: number, y: number): Affine => [1, 0, x, 0, 1, y];
+export const scale = (x: number, y = x): Affine => [x, 0, 0, 0, y, 0];
+
+/** Clockwise on screen, in radians. */
+export const turn = (angle: number): Affine => [
+  Math.cos(angle),
+  -Math.sin(angle),
+  0,
+  Math.sin(angle),
+  Math.cos(angle),
+  0,
+];
+
+export const toPixels = ({ width, height }: Size) => scale(width, height);
+export const toFractions = ({ width, height }: Size) => scale(1 / width, 1 / height);
+
+/** The steps in the order that they happen. */
+export const chain = (...steps: Affine[]) =>
+  steps.reduce(([a, b, c, d, e, f], [g, h, i, j, k, l]) => [
+    g * a + h * d,
+    g * b + h * e,
+    g * c + h * f + i,
+    j * a + k * d,
+    j * b + k * e,
+    j * c + k * f + l,
+  ]);
+
+export const mapPoints = (transform: Affine, points: Point[]) =>
+  points.map((point) => mapPoint(transform, point));
