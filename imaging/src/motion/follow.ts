@@ -1,64 +1,101 @@
 import { wrap } from '@lotlap/domain/angles';
-import { isInside, type Point } from '@lotlap/domain/geometry';
-import { flowThrough } from './flow.ts';
-import { leastBy } from './guess.ts';
-import { facing, VOXEL } from './hull.ts';
-import { readMotion, unpackModel, unpackStep } from './record.ts';
-import { eyeOf, lensOf } from './rig.ts';
+import { clamp, isInside } from '@lotlap/domain/geometry';
+import { valueAt } from './grid.ts';
+import { Hull } from './hull.ts';
+import { type Match, readMotion, unpackStep } from './record.ts';
+import type { Sighting } from './tracks.ts';
+import { lengthBetween, type Lens, type Place, placeAlong } from './viewpoint.ts';
 
-export type Sighting = Point & { frameIndex: number };
+/** The hull bridges hollows, so the pictures may put a spot at any of these depths behind it. Car lengths. */
+const DEPTHS = Array.from({ length: 70 }, (_, at) => (at - 15) * 0.002);
+/** What each car length from the hull costs, against a step whose flow agrees wholly. */
+const DOUBT = 25;
+/** In fractions of the picture. */
+const FLOW_NOISE = 0.0012;
+const STEPS_ASKED = [-3, -2, -1, 0, 1, 2];
 
-/** A surface seen more nearly edge-on than this (a cosine) is about to turn away. */
-const EDGE_ON = 0.22;
-/** In car lengths: how far from the car a tap still counts as on it, and how far behind other bodywork is hidden. */
-const NEAR = 0.05;
-const BEHIND = 0.2;
+/**
+ * A spot is out of sight once a place this far under it lies behind this much of the car, which happens a little
+ * before its panel is edge-on. Car lengths.
+ */
+const UNDER = 0.02;
+const BEHIND = 0.07;
 
+/** A tap that just misses the car is tried again, this much nearer its middle and on a hull this much looser. */
+const NUDGES = [0, 0.04, 0.08, 0.16];
+const MIDDLE: Place = { x: 0, y: 0.13, z: 0 };
+
+/** Moves a place a little towards the car's spine. */
+function sunk(from: Place): Place {
+  const spine = { ...MIDDLE, x: clamp(from.x, -0.3, 0.3) };
+  return placeAlong(
+    { from, x: spine.x - from.x, y: spine.y - from.y, z: -from.z },
+    UNDER / lengthBetween(from, spine),
+  );
+}
+
+/** How well the measured flow of one step bears out that something is at this place. */
+function support(place: Place, { car, agreement }: Match, from: Lens, to: Lens) {
+  const [a, b] = [from.pointOf(place), to.pointOf(place)];
+  const [x, y] = [(a.x + b.x) / 2, (a.y + b.y) / 2];
+  const off = Math.hypot(valueAt(car.x, x, y) - (x - a.x), valueAt(car.y, x, y) - (y - a.y));
+  return Math.max(0, valueAt(agreement, x, y)) ** 2 / (1 + (off / FLOW_NOISE) ** 2);
+}
+
+/** Finds each tap's place on the car, and looks at that place from every frame. */
 export function follow(motion: Buffer, anchors: Sighting[]): Sighting[][] {
-  const packed = readMotion(motion);
-  const steps = packed.steps.map(unpackStep);
-  const { viewpoints, facets } = unpackModel(packed.model);
-  const views = viewpoints.map((viewpoint) => facets.map(lensOf(viewpoint)));
+  const { viewpoints, steps: packed } = readMotion(motion);
+  const steps = packed.map(unpackStep);
+  const hull = new Hull(
+    steps.map(({ masks }) => masks[0]),
+    viewpoints,
+  );
+  const lensOf = (index: number) => hull.lenses[wrap(index, steps.length)]!;
 
-  /** The index of the foremost facet at a point of a frame, or of the nearest one just outside the outline. */
-  function facetAt({ frameIndex, x, y }: Sighting) {
-    const { scale, aspect } = viewpoints[frameIndex]!;
-    const view = views[frameIndex]!;
-    const apart = (at: number) =>
-      Math.sqrt((view[at]!.x - x) ** 2 + ((view[at]!.y - y) / aspect) ** 2) / scale;
-    const near = [...view.keys()].filter((at) => apart(at) < NEAR);
-    return near.length > 0
-      ? leastBy(near, (at) => view[at]!.depth + 100 * Math.max(0, apart(at) - 1.2 * VOXEL))
-      : null;
+  function touch({ frameIndex, x, y }: Sighting) {
+    const middle = lensOf(frameIndex).pointOf(MIDDLE);
+    for (const nudge of NUDGES) {
+      const ray = lensOf(frameIndex).rayOf({ x: x + (middle.x - x) * nudge, y: y + (middle.y - y) * nudge });
+      const length = hull.lengthTo(ray, nudge || undefined);
+      if (length !== null) return { length, under: sunk(placeAlong(ray, length)) };
+    }
+    return null;
+  }
+
+  function placeOf(anchor: Sighting, length: number) {
+    const ray = lensOf(anchor.frameIndex).rayOf(anchor);
+    const asked = STEPS_ASKED.map((apart) => wrap(anchor.frameIndex + apart, steps.length));
+    const scores = DEPTHS.map((depth) =>
+      asked.reduce(
+        (sum, at) => sum + support(placeAlong(ray, length + depth), steps[at]!, lensOf(at), lensOf(at + 1)),
+        -DOUBT * Math.abs(depth),
+      ),
+    );
+    return placeAlong(ray, length + DEPTHS[scores.indexOf(Math.max(...scores))]!);
+  }
+
+  function carBefore(under: Place, lens: Lens) {
+    return lengthBetween(lens.eye, under) - (hull.lengthTo(lens.rayOf(lens.pointOf(under))) ?? Infinity);
   }
 
   return anchors.map(({ frameIndex, x, y }) => {
     const anchor = { frameIndex, x, y };
-    const spot = facetAt(anchor);
-    if (spot === null) return [anchor];
-    const facingIn = (index: number) => facing(facets[spot]!, eyeOf(viewpoints[index]!));
-    const least = Math.min(EDGE_ON, facingIn(frameIndex) - 0.03);
+    const touched = touch(anchor);
+    if (!touched) return [anchor];
+    const place = placeOf(anchor, touched.length);
 
-    function isSeenIn(index: number) {
-      const there = views[index]![spot!]!;
-      return (
-        facingIn(index) > least &&
-        there.depth - views[index]![facetAt({ frameIndex: index, ...there })!]!.depth < BEHIND
-      );
-    }
+    // A roof or hood is seen at a slant from every side.
+    const limit = Math.max(BEHIND, 1.3 * carBefore(touched.under, lensOf(frameIndex)));
 
-    function walk(way: 1 | -1, limit: number) {
+    const walk = (way: number) => {
       const trail: Sighting[] = [];
-      for (let last = anchor; trail.length < limit; trail.push(last)) {
-        const next = wrap(last.frameIndex + way, steps.length);
-        const flow = flowThrough(steps[way > 0 ? last.frameIndex : next]!.car, last, -way);
-        last = { frameIndex: next, x: last.x + 2 * way * flow.x, y: last.y + 2 * way * flow.y };
-        if (!isInside(last) || !isSeenIn(next)) break;
+      for (let index = frameIndex + way; trail.length < steps.length / 3; index += way) {
+        const point = lensOf(index).pointOf(place);
+        if (!isInside(point) || carBefore(touched.under, lensOf(index)) > limit) break;
+        trail.push({ frameIndex: wrap(index, steps.length), ...point });
       }
       return trail;
-    }
-
-    const half = Math.floor(steps.length / 2);
-    return [...walk(-1, steps.length - 1 - half).reverse(), anchor, ...walk(1, half)];
+    };
+    return [...walk(-1).reverse(), anchor, ...walk(1)];
   });
 }

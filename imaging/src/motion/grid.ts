@@ -1,7 +1,17 @@
-import { clamp, type Point, type Size } from '@lotlap/domain/geometry';
+import { clamp, type Point, type Rect, type Size } from '@lotlap/domain/geometry';
 
 /** One number for each cell, row by row. */
 export type Grid = Size & { data: Float32Array };
+
+/** A block of cells, up to but not including `right` and `bottom`. */
+export type Window = { left: number; top: number; right: number; bottom: number };
+
+export const windowOf = (part: Rect, { width, height }: Size): Window => ({
+  left: Math.max(0, Math.floor(part.x * width)),
+  top: Math.max(0, Math.floor(part.y * height)),
+  right: Math.min(width, Math.ceil((part.x + part.width) * width)),
+  bottom: Math.min(height, Math.ceil((part.y + part.height) * height)),
+});
 
 export function makeGrid(
   { width, height }: Size,
@@ -34,22 +44,35 @@ export const centreOf = ({ width, height }: Size, x: number, y: number): Point =
   y: (y + 0.5) / height,
 });
 
-export const halfOf = ({ width, height }: Size): Size => ({
+const halfOf = ({ width, height }: Size): Size => ({
   width: Math.ceil(width / 2),
   height: Math.ceil(height / 2),
 });
 
 /** For enlarging, or for shrinking by up to a half. */
-export function resized(grid: Grid, size: Size, gain = 1): Grid {
+export function resized({ data, width, height }: Grid, size: Size, gain = 1): Grid {
   const result = makeGrid(size);
+  const out = result.data;
+  const places = new Float32Array(size.width).map((_, x) =>
+    clamp(((x + 0.5) * width) / size.width - 0.5, 0, width - 1.001),
+  );
+  const lefts = Int32Array.from(places);
+  const shares = places.map((place) => place % 1);
+  const row = new Float32Array(width);
   for (let y = 0, at = 0; y < size.height; y++) {
-    for (let x = 0; x < size.width; x++)
-      result.data[at++] = gain * valueAt(grid, (x + 0.5) / size.width, (y + 0.5) / size.height);
+    const top = clamp(((y + 0.5) * height) / size.height - 0.5, 0, height - 1.001);
+    const lower = gain * (top - (top | 0));
+    for (let x = 0, from = (top | 0) * width; x < width; x++, from++)
+      row[x] = data[from]! * (gain - lower) + data[from + width]! * lower;
+    for (let x = 0; x < lefts.length; x++)
+      out[at++] = row[lefts[x]!]! + (row[lefts[x]! + 1]! - row[lefts[x]!]!) * shares[x]!;
   }
   return result;
 }
 
 export const halved = (grid: Grid) => resized(grid, halfOf(grid));
+
+export const softened = (grid: Grid) => resized(halved(grid), grid);
 
 /** Spreads known cells smoothly over the rest. `weighted` is each value times its weight, from 0 to 1. */
 export function filled(weighted: Grid, weights: Grid): Grid {

@@ -1,80 +1,55 @@
 import { isInside } from '@lotlap/domain/geometry';
 import { type Grid, valueAt } from './grid.ts';
-import { lensOf, type Place, type Viewpoint } from './rig.ts';
+import { Lens, type Place, placeAlong, type Ray, type Viewpoint } from './viewpoint.ts';
 
-/** A spot on the car's surface, and the way it faces. */
-export type Facet = Place & { normal: Place };
+/** In car lengths: the half sides of a box that holds any car, and the stride of a ray through it. */
+const HALF_LENGTH = 0.6;
+const HALF_WIDTH = 0.32;
+const STRIDE = 0.024;
+const HALVINGS = 3;
 
-/** In car lengths. */
-export const VOXEL = 1 / 72;
-const [LONG, HIGH, WIDE] = [84, 46, 44];
-/** The cameras are rough, so this share of the masks may disagree about a voxel. */
-const DISSENT = 0.05;
-const NORMAL_REACH = 3;
+/** The share of the masks that may disagree about a place, since neither they nor the cameras are exact. */
+const DISSENT = 0.04;
 
-const placeOf = (i: number, j: number, k: number): Place => ({
-  x: (i + 0.5 - LONG / 2) * VOXEL,
-  y: (j + 0.5) * VOXEL,
-  z: (k + 0.5 - WIDE / 2) * VOXEL,
-});
+/** The visual hull: whatever lies inside the car's mask from every side. */
+export class Hull {
+  readonly lenses: Lens[];
+  private readonly masks: Grid[];
+  /** The masks that ruled out one place usually rule out the next, so they are asked first. */
+  private firstAsked = 0;
 
-function forEachVoxel(visit: (i: number, j: number, k: number) => void) {
-  for (let i = 0; i < LONG; i++) for (let j = 0; j < HIGH; j++) for (let k = 0; k < WIDE; k++) visit(i, j, k);
-}
-
-/** The visual hull: the surface of what lies inside the mask from every side. */
-export function carveHull(masks: Grid[], viewpoints: Viewpoint[]): Facet[] {
-  const lenses = viewpoints.map(lensOf);
-  const solid = new Uint8Array(LONG * HIGH * WIDE);
-  const allowed = DISSENT * masks.length;
-  forEachVoxel((i, j, k) => {
-    const place = placeOf(i, j, k);
-    let against = 0;
-    for (let index = 0; index < masks.length && against <= allowed; index++) {
-      const point = lenses[index]!(place);
-      // Beyond the picture's edge a cut-off car may go on.
-      against += Math.max(1 - valueAt(masks[index]!, point.x, point.y), isInside(point) ? 0 : 2 * DISSENT);
-    }
-    if (against <= allowed) solid[(i * HIGH + j) * WIDE + k] = 1;
-  });
-
-  const isSolid = (i: number, j: number, k: number) =>
-    i >= 0 &&
-    i < LONG &&
-    j < HIGH &&
-    k >= 0 &&
-    k < WIDE &&
-    solid[(i * HIGH + Math.max(0, j)) * WIDE + k] === 1;
-
-  function normalAt(i: number, j: number, k: number) {
-    let [x, y, z] = [0, 0, 0];
-    for (let a = -NORMAL_REACH; a <= NORMAL_REACH; a++) {
-      for (let b = -NORMAL_REACH; b <= NORMAL_REACH; b++) {
-        for (let c = -NORMAL_REACH; c <= NORMAL_REACH; c++) {
-          if (isSolid(i + a, j + b, k + c)) continue;
-          x += a;
-          y += b;
-          z += c;
-        }
-      }
-    }
-    const length = Math.hypot(x, y, z) || 1;
-    return { x: x / length, y: y / length, z: z / length };
+  constructor(masks: Grid[], viewpoints: Viewpoint[]) {
+    this.masks = masks;
+    this.lenses = viewpoints.map((viewpoint) => new Lens(viewpoint));
   }
 
-  const facets: Facet[] = [];
-  forEachVoxel((i, j, k) => {
-    if (!isSolid(i, j, k)) return;
-    const buried = [-1, 1].every(
-      (by) => isSolid(i + by, j, k) && isSolid(i, j + by, k) && isSolid(i, j, k + by),
-    );
-    if (!buried) facets.push({ ...placeOf(i, j, k), normal: normalAt(i, j, k) });
-  });
-  return facets;
-}
+  /** How far a ray goes before it meets the car. */
+  lengthTo(ray: Ray, dissent = DISSENT): number | null {
+    const [toEnd, toSide] = [HALF_LENGTH / Math.abs(ray.x), HALF_WIDTH / Math.abs(ray.z)];
+    const near = Math.max(0, -ray.from.x / ray.x - toEnd, -ray.from.z / ray.z - toSide);
+    const far = Math.min(-ray.from.x / ray.x + toEnd, -ray.from.z / ray.z + toSide, near + 2);
+    for (let length = near; length < far; length += STRIDE) {
+      if (!this.holds(placeAlong(ray, length), dissent)) continue;
+      let middle = length - STRIDE / 2;
+      for (let step = 0; step < HALVINGS; step++)
+        middle += (this.holds(placeAlong(ray, middle), dissent) ? -STRIDE : STRIDE) / (4 << step);
+      return middle;
+    }
+    return null;
+  }
 
-/** The cosine of the angle between a facet's normal and its line to the eye. */
-export function facing({ x, y, z, normal }: Facet, eye: Place) {
-  const [toX, toY, toZ] = [eye.x - x, eye.y - y, eye.z - z];
-  return (normal.x * toX + normal.y * toY + normal.z * toZ) / Math.sqrt(toX * toX + toY * toY + toZ * toZ);
+  private holds(place: Place, dissent: number) {
+    const { masks, lenses } = this;
+    let allowed = dissent * masks.length;
+    for (let asked = 0; asked < masks.length; asked++) {
+      const index = (this.firstAsked + asked) % masks.length;
+      const point = lenses[index]!.pointOf(place);
+      // Beyond the picture's edge a cut-off car may go on, but not for ever.
+      allowed -= Math.max(1 - valueAt(masks[index]!, point.x, point.y), isInside(point) ? 0 : 0.05);
+      if (allowed >= 0) continue;
+      this.firstAsked = index + masks.length - Math.floor(dissent * masks.length);
+      return false;
+    }
+    return true;
+  }
 }

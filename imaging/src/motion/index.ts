@@ -2,9 +2,9 @@ import type { Size } from '@lotlap/domain/geometry';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { THREAD_COUNT, threaded } from '../threads/index.ts';
-import type { Sighting } from './follow.ts';
 import type { Thumbnail } from './looks.ts';
 import { writeMotion } from './record.ts';
+import type { Sighting } from './tracks.ts';
 
 type Picture = (index: number) => Promise<Buffer>;
 
@@ -25,28 +25,46 @@ const following = threaded<typeof import('./follow.ts')>(new URL('./follow.ts', 
 async function thumbnailOf(spin: SpinFrames, index: number): Promise<Thumbnail> {
   const scale = Math.sqrt(THUMBNAIL_CELLS / (spin.width * spin.height));
   const size = { width: Math.round(spin.width * scale), height: Math.round(spin.height * scale) };
-  const shrink = (picture: Buffer) =>
-    sharp(picture)
-      .resize({ ...size, fit: 'fill' })
+  async function shrink(picture: Buffer) {
+    const bytes = await sharp(picture)
+      .resize({ ...size, fit: 'fill', kernel: 'linear' })
       .removeAlpha()
       .greyscale()
       .raw()
       .toBuffer();
-  return { ...size, grey: await shrink(await spin.small(index)), mask: await shrink(await spin.mask(index)) };
+    // Every thread reads the whole lap, so it is shared and not copied.
+    const data = new Float32Array(new SharedArrayBuffer(bytes.length * 4));
+    for (let at = 0; at < bytes.length; at++) data[at] = bytes[at]! / 255;
+    return { width: size.width, height: size.height, data };
+  }
+  return { grey: await shrink(await spin.small(index)), mask: await shrink(await spin.mask(index)) };
 }
 
-/** How everything moves from each frame to the next, for `followPoints` and `makeVideo`. */
+/**
+ * How everything moves from each frame to the next, for `followPoints` and `makeVideo`.
+ *
+ * Optical flow alone follows the reflections in glossy paint, and loses the nose, which moves farthest. So the
+ * cameras are found first, roughly from the outlines and then exactly from tracked details. With the masks they
+ * give the car's hull, and the pictures only correct the flow that the hull would have.
+ */
 export async function measureMotion(spin: SpinFrames): Promise<Buffer> {
   const limit = pLimit(THREAD_COUNT);
   const forEachFrame = <Result>(work: (index: number) => Promise<Result>) =>
     Promise.all(Array.from({ length: spin.count }, (_, index) => limit(work, index)));
 
-  const thumbnails = await forEachFrame((index) => thumbnailOf(spin, index));
-  const model = await measuring.modelCar(thumbnails);
-  const steps = await forEachFrame((index) =>
-    measuring.measureStep(model, index, thumbnails[index]!, thumbnails[(index + 1) % spin.count]!),
-  );
-  return writeMotion({ model, steps });
+  const lap = await forEachFrame((index) => thumbnailOf(spin, index));
+  // An imported lap may run either way round.
+  const [clockwise, reversed] = await Promise.all([
+    measuring.estimateViewpoints(lap, 1),
+    measuring.estimateViewpoints(lap, -1),
+  ]);
+  const estimates = (reversed.score > clockwise.score ? reversed : clockwise).viewpoints;
+  const matches = await forEachFrame((index) => measuring.matchRoughly(lap, estimates, index));
+  const viewpoints = await measuring.settleViewpoints(lap, estimates, matches);
+  return writeMotion({
+    viewpoints,
+    steps: await forEachFrame((index) => measuring.measureStep(lap, viewpoints, index)),
+  });
 }
 
 /** Where each point shows, in fractions of the picture, in every frame that sees it, its own included. */

@@ -1,55 +1,68 @@
 import type { Size } from '@lotlap/domain/geometry';
 import { type Grid, halved, makeGrid, resized } from './grid.ts';
-import type { Look } from './refine.ts';
 
-/** A frame's brightness and its car's mask, a byte for each cell. */
-export type Thumbnail = Size & { grey: Uint8Array; mask: Uint8Array };
+/** A frame's brightness and its car's mask, from 0 to 1. */
+export type Thumbnail = { grey: Grid; mask: Grid };
 
 /** Contrast above this counts little more, so that a faint door seam weighs nearly as much as a wheel. */
 const FAINT = 0.05;
 const DETAIL_WEIGHT = 0.25;
+const SHADE_WEIGHT = 0.5;
 const OUTLINE_WEIGHT = 0.5;
 
-export const gridOfBytes = (size: Size, bytes: Uint8Array) =>
-  makeGrid(size, (_x, _y, at) => bytes[at]! / 255);
+/** A frame at one size: up to three things that should look the same in its neighbour, and the cells to ignore. */
+export type Look = { channels: Grid[]; hidden?: Grid };
 
-/** Coarsest first. */
-const pyramid = (grid: Grid, levels: number): Grid[] =>
-  levels > 1 ? [...pyramid(halved(grid), levels - 1), grid] : [grid];
+/** Two neighbouring frames at one size. */
+export type Pair = { size: Size; first: Look; second: Look };
+type Pyramid = [coarse: Pair, middle: Pair, fine: Pair];
 
-/** What is left without the broad shading, which changes with the light and the exposure. */
-function detailOf(grey: Grid, coarser: Grid) {
-  const broad = resized(halved(coarser), grey);
-  return makeGrid(grey, (_x, _y, at) => {
-    const detail = grey.data[at]! - broad.data[at]!;
-    return (DETAIL_WEIGHT * detail) / (Math.abs(detail) + FAINT);
-  });
+const smaller = (frames: Thumbnail[]) =>
+  frames.map(({ grey, mask }) => ({ grey: halved(grey), mask: halved(mask) }));
+
+/** Each look is made when it is first used. */
+function pyramid(fine: Thumbnail[], lookOf: (frame: Thumbnail) => Look) {
+  const middle = smaller(fine);
+  return [smaller(middle), middle, fine].map((frames): Pair => {
+    const looks: Look[] = [];
+    return {
+      size: frames[0]!.grey,
+      get first() {
+        return (looks[0] ??= lookOf(frames[0]!));
+      },
+      get second() {
+        return (looks[1] ??= lookOf(frames[1]!));
+      },
+    };
+  }) as Pyramid;
 }
 
-const LEVELS = 5;
-/** The level at which guesses are made and compared. */
-export const GUESS_LEVEL = 2;
+/** Splits off the broad shading, which changes with the light and the exposure. */
+function detailAndShade(grey: Grid) {
+  const detail = resized(halved(halved(grey)), grey);
+  const shade = makeGrid(grey);
+  for (let at = 0; at < grey.data.length; at++) {
+    const contrast = grey.data[at]! - detail.data[at]!;
+    detail.data[at] = (DETAIL_WEIGHT * contrast) / (Math.abs(contrast) + FAINT);
+    shade.data[at] = SHADE_WEIGHT * grey.data[at]!;
+  }
+  return [detail, shade];
+}
 
 /** The car alone, on plain grey. */
-export function carLooks({ grey, mask, ...size }: Thumbnail): Look[] {
-  const greys = pyramid(
-    makeGrid(size, (_x, _y, at) => (grey[at]! / 255 - 0.5) * (mask[at]! / 255)),
-    LEVELS,
-  );
-  const outlines = pyramid(
-    makeGrid(size, (_x, _y, at) => (OUTLINE_WEIGHT * mask[at]!) / 255),
-    LEVELS,
-  );
-  return greys.map((level, at) => ({
-    channels: [at ? detailOf(level, greys[at - 1]!) : level, outlines[at]!],
-  }));
-}
+export const carLooks = (frames: Thumbnail[]) =>
+  pyramid(frames, ({ grey, mask }) => {
+    const [car, outline] = [makeGrid(grey), makeGrid(grey)];
+    for (let at = 0; at < car.data.length; at++) {
+      car.data[at] = (grey.data[at]! - 0.5) * mask.data[at]!;
+      outline.data[at] = OUTLINE_WEIGHT * mask.data[at]!;
+    }
+    return { channels: [...detailAndShade(car), outline] };
+  });
 
-/** Everything but the car, down to half the thumbnail's size. */
-export function sceneryLooks({ grey, mask, ...size }: Thumbnail): Look[] {
-  const greys = pyramid(halved(gridOfBytes(size, grey)), LEVELS - 1);
-  return pyramid(halved(gridOfBytes(size, mask)), LEVELS - 1).map((cover, at) => ({
-    channels: [at ? detailOf(greys[at]!, greys[at - 1]!) : greys[at]!],
-    hidden: makeGrid(cover, (_x, _y, cell) => Math.min(1, 8 * cover.data[cell]!)),
+/** Everything but the car, at half the size. */
+export const sceneryLooks = (frames: Thumbnail[]) =>
+  pyramid(smaller(frames), ({ grey, mask }) => ({
+    channels: detailAndShade(grey),
+    hidden: makeGrid(mask, (_x, _y, at) => Math.min(1, 8 * mask.data[at]!)),
   }));
-}

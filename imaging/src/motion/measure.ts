@@ -1,92 +1,92 @@
 import type { Rect } from '@lotlap/domain/geometry';
-import type { Flow } from './flow.ts';
-import { type Grid, makeGrid } from './grid.ts';
-import { flowOfPlaces, leastBy, mismatch, SURROUNDINGS } from './guess.ts';
-import { carveHull, type Facet, facing } from './hull.ts';
-import { carLooks, gridOfBytes, GUESS_LEVEL, sceneryLooks, type Thumbnail } from './looks.ts';
-import { packModel, packStep, unpackModel } from './record.ts';
-import { type Look, refineFlow, WHOLE_PICTURE } from './refine.ts';
-import { eyeOf, fitViewpoints, outlineOf, type Place, type Viewpoint } from './rig.ts';
+import { adjustViewpoints } from './adjust.ts';
+import { agreementOf } from './agreement.ts';
+import { correctCells, correctTrend } from './correct.ts';
+import { valueAt } from './grid.ts';
+import { flowOfSurface, levelGround } from './guess.ts';
+import { Hull } from './hull.ts';
+import { carLooks, sceneryLooks, type Thumbnail } from './looks.ts';
+import { around } from './outline.ts';
+import { type Match, packStep } from './record.ts';
+import { fitViewpoints } from './rig.ts';
+import { findTracks } from './tracks.ts';
+import type { Viewpoint } from './viewpoint.ts';
 
-/** A hand-held step is rarely the nominal one. These multiples of it are tried. */
-const STRIDES = [0.4, 0.6, 0.8, 1, 1.2, 1.4, 1.6];
-const DIRECTION_CHECKS = 6;
-/** Round the car, in fractions of the picture. */
-const MARGIN = 0.03;
+const WHOLE_PICTURE = { x: 0, y: 0, width: 1, height: 1 };
+/** While the cameras are only estimates, more of the masks may disagree about the hull. */
+const ROUGH_DISSENT = 0.07;
+const DIRECTION_CHECKS = 8;
+/** How far from a guess to search, in cells. A car turns sideways, so most of the doubt is across. */
+const WIDELY = { x: 7, y: 2 };
+const CLOSELY = { x: 4, y: 1 };
+const ACROSS = { x: 6, y: 0 };
 
-const maskOf = (thumbnail: Thumbnail) => gridOfBytes(thumbnail, thumbnail.mask);
+const masksOf = (lap: Thumbnail[]) => lap.map(({ mask }) => mask);
+const stepOf = <Item>(items: Item[], index: number): [Item, Item] => [
+  items[index]!,
+  items[(index + 1) % items.length]!,
+];
 
-function nearSide(facets: Facet[], viewpoint: Viewpoint) {
-  const eye = eyeOf(viewpoint);
-  return facets.filter((facet) => facing(facet, eye) > -0.1);
-}
-
-/** An imported lap may run either way round, and outlines alone hardly tell which. */
-export function modelCar(thumbnails: Thumbnail[]): Buffer {
-  const masks = thumbnails.map(maskOf);
-  const checks = Array.from({ length: DIRECTION_CHECKS }, (_, check) => {
-    const index = Math.floor((check * (thumbnails.length - 1)) / DIRECTION_CHECKS);
-    return {
-      index,
-      looks: [index, index + 1].map((at) => carLooks(thumbnails[at]!)[GUESS_LEVEL]!) as [Look, Look],
-    };
-  });
-  const models = ([1, -1] as const).map((turn) => {
-    const viewpoints = fitViewpoints(masks, turn);
-    return { viewpoints, facets: carveHull(masks, viewpoints) };
-  });
-  return packModel(
-    leastBy(models, ({ viewpoints, facets }) =>
-      checks.reduce((sum, { index, looks }) => {
-        const [from, to] = [viewpoints[index]!, viewpoints[index + 1]!];
-        return (
-          sum + mismatch(...looks, flowOfPlaces(nearSide(facets, from), from, to, looks[0].channels[0]!))
-        );
-      }, 0),
-    ),
-  );
-}
-
-function around(masks: Grid[]): Rect {
-  const outline = masks.flatMap(outlineOf);
-  const xs = outline.map(({ x }) => x);
-  const ys = outline.map(({ y }) => (y * masks[0]!.width) / masks[0]!.height);
-  const [x, y] = [Math.min(...xs) - MARGIN, Math.min(...ys) - MARGIN];
-  return { x, y, width: Math.max(...xs) + MARGIN - x, height: Math.max(...ys) + MARGIN - y };
-}
-
-/** Guesses the flow from the model, and lets the pictures correct it. */
-export function measureStep(model: Buffer, index: number, first: Thumbnail, second: Thumbnail): Buffer {
-  const { viewpoints, facets } = unpackModel(model);
-  const [from, to] = [viewpoints[index]!, viewpoints[(index + 1) % viewpoints.length]!];
-  const nominal = viewpoints[1]!.bearing - viewpoints[0]!.bearing;
-  const masks: [Grid, Grid] = [maskOf(first), maskOf(second)];
-
-  function flowOf(looksOf: typeof carLooks, places: Place[], within: Rect): Flow {
-    const [before, after] = [looksOf(first), looksOf(second)];
-    const size = before[GUESS_LEVEL]!.channels[0]!;
-    const guesses = STRIDES.map((stride) => {
-      const more = (nominal * (stride - 1)) / 2;
-      return flowOfPlaces(
-        places,
-        { ...from, bearing: from.bearing - more },
-        { ...to, bearing: to.bearing + more },
-        size,
-      );
-    });
-    // A backdrop stays still.
-    guesses.unshift({ x: makeGrid(size), y: makeGrid(size) });
-    return refineFlow(
-      before,
-      after,
-      leastBy(guesses, (guess) => mismatch(before[GUESS_LEVEL]!, after[GUESS_LEVEL]!, guess)),
-      within,
-    );
-  }
-
-  return packStep({
-    car: flowOf(carLooks, nearSide(facets, from), around(masks)),
-    scenery: flowOf(sceneryLooks, SURROUNDINGS, WHOLE_PICTURE),
+/** The car in two neighbouring frames, and the flow that its hull would have between them. */
+function guessCar(lap: Thumbnail[], viewpoints: Viewpoint[], index: number, dissent?: number) {
+  const hull = new Hull(masksOf(lap), viewpoints);
+  const masks = stepOf(masksOf(lap), index);
+  const [coarse, middle, fine] = carLooks(stepOf(lap, index));
+  const guess = flowOfSurface(
+    (ray, { x, y }) =>
+      valueAt(masks[0], x, y) + valueAt(masks[1], x, y) > 0 ? hull.lengthTo(ray, dissent) : null,
+    ...stepOf(viewpoints, index),
+    coarse.size,
     masks,
-  });
+  );
+  return { guess, masks, within: around(masks), coarse, middle, fine };
+}
+
+/** Cameras from the outlines alone, for a lap that runs one way, and how well the pictures bear that way out. */
+export function estimateViewpoints(lap: Thumbnail[], turn: 1 | -1) {
+  const viewpoints = fitViewpoints(masksOf(lap), turn);
+  let score = 0;
+  for (let check = 0; check < DIRECTION_CHECKS; check++) {
+    const { guess, coarse } = guessCar(
+      lap,
+      viewpoints,
+      Math.floor((check * lap.length) / DIRECTION_CHECKS),
+      ROUGH_DISSENT,
+    );
+    score += agreementOf(coarse, guess).data.reduce((sum, value) => sum + value);
+  }
+  return { viewpoints, score };
+}
+
+export function matchRoughly(lap: Thumbnail[], estimates: Viewpoint[], index: number): Match {
+  const { guess, within, coarse, middle } = guessCar(lap, estimates, index, ROUGH_DISSENT);
+  const car = correctCells([middle], correctTrend(coarse, guess, within, WIDELY), within, ACROSS);
+  return { car, agreement: agreementOf(middle, car) };
+}
+
+export const settleViewpoints = (lap: Thumbnail[], estimates: Viewpoint[], matches: Match[]) =>
+  adjustViewpoints(estimates, findTracks(lap, matches));
+
+/** A backdrop is the same in both frames, except for the car's shadow. */
+function hasBackdrop([first, second]: [Thumbnail, Thumbnail]) {
+  let balance = 0;
+  for (let at = 0; at < first.grey.data.length; at++) {
+    if (first.mask.data[at]! + second.mask.data[at]! > 0) continue;
+    balance += Math.abs(first.grey.data[at]! - second.grey.data[at]!) < 0.015 ? 1 : -2;
+  }
+  return balance >= 0;
+}
+
+function sceneryFlow(frames: [Thumbnail, Thumbnail], viewpoints: [Viewpoint, Viewpoint]) {
+  if (hasBackdrop(frames)) return null;
+  const [coarse, ...finer] = sceneryLooks(frames);
+  const guess = flowOfSurface(levelGround, ...viewpoints, coarse.size);
+  return correctCells(finer, correctTrend(coarse, guess, WHOLE_PICTURE, WIDELY), WHOLE_PICTURE, CLOSELY);
+}
+
+export function measureStep(lap: Thumbnail[], viewpoints: Viewpoint[], index: number): Buffer {
+  const { guess, masks, within, coarse, middle, fine } = guessCar(lap, viewpoints, index);
+  const car = correctCells([middle, fine], correctTrend(coarse, guess, within, CLOSELY), within, ACROSS);
+  const scenery = sceneryFlow(stepOf(lap, index), stepOf(viewpoints, index));
+  return packStep({ car, agreement: agreementOf(middle, car), scenery, masks });
 }

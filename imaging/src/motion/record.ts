@@ -3,19 +3,18 @@ import { deflateSync, inflateSync } from 'node:zlib';
 import type { Size } from '@lotlap/domain/geometry';
 import type { Flow } from './flow.ts';
 import { type Grid, makeGrid } from './grid.ts';
-import type { Facet } from './hull.ts';
-import type { Viewpoint } from './rig.ts';
+import type { Viewpoint } from './viewpoint.ts';
 
 const FORMAT = 1;
 
-/** The car's rough shape, and where each frame saw it from. */
-export type Model = { viewpoints: Viewpoint[]; facets: Facet[] };
+/** The car's flow from one frame to the next, and where the pictures bear it out. */
+export type Match = { car: Flow; agreement: Grid };
 
-/** From one frame to the next. The car and what lies behind it move apart, so each has its own flow. */
-export type Step = { car: Flow; scenery: Flow; masks: [Grid, Grid] };
+/** The car and what lies behind it move apart, so each has its own flow. A backdrop has none. */
+export type Step = Match & { scenery: Flow | null; masks: [Grid, Grid] };
 
-/** Its parts stay packed until a thread needs one. */
-type Motion = { model: Buffer; steps: Buffer[] };
+/** Steps stay packed until a thread needs one. */
+type Motion = { viewpoints: Viewpoint[]; steps: Buffer[] };
 
 export const writeMotion = (motion: Motion) => serialize({ format: FORMAT, ...motion });
 
@@ -27,24 +26,6 @@ export function readMotion(bytes: Buffer): Motion {
 }
 
 const pack = (value: unknown) => deflateSync(serialize(value), { level: 1 });
-
-export const packModel = ({ viewpoints, facets }: Model) =>
-  serialize({
-    viewpoints,
-    numbers: Float32Array.from(
-      facets.flatMap(({ x, y, z, normal }) => [x, y, z, normal.x, normal.y, normal.z]),
-    ),
-  });
-
-export function unpackModel(bytes: Buffer): Model {
-  const { viewpoints, numbers }: { viewpoints: Viewpoint[]; numbers: Float32Array } = deserialize(bytes);
-  const facets = Array.from({ length: numbers.length / 6 }, (_, facet) => {
-    const at = facet * 6;
-    const normal = { x: numbers[at + 3]!, y: numbers[at + 4]!, z: numbers[at + 5]! };
-    return { x: numbers[at]!, y: numbers[at + 1]!, z: numbers[at + 2]!, normal };
-  });
-  return { viewpoints, facets };
-}
 
 /** Values are kept to one part in this, as differences from cell to cell, which deflate well. */
 const PARTS = 8192;
@@ -63,10 +44,10 @@ function unpackGrid({ changes, ...size }: PackedGrid): Grid {
   return grid;
 }
 
-export const packStep = ({ car, scenery, masks }: Step) =>
-  pack([car.x, car.y, scenery.x, scenery.y, ...masks].map(packGrid));
+export const packStep = ({ car, agreement, scenery, masks }: Step) =>
+  pack([car.x, car.y, agreement, ...masks, ...(scenery ? [scenery.x, scenery.y] : [])].map(packGrid));
 
 export function unpackStep(bytes: Buffer): Step {
-  const [carX, carY, sceneryX, sceneryY, ...masks] = deserialize(inflateSync(bytes)).map(unpackGrid);
-  return { car: { x: carX, y: carY }, scenery: { x: sceneryX, y: sceneryY }, masks };
+  const [carX, carY, agreement, first, second, x, y] = deserialize(inflateSync(bytes)).map(unpackGrid);
+  return { car: { x: carX, y: carY }, agreement, masks: [first, second], scenery: x ? { x, y } : null };
 }

@@ -1,13 +1,9 @@
-import type { Rect } from '@lotlap/domain/geometry';
 import type { Flow } from './flow.ts';
-import { type Grid, makeGrid, resized, sample } from './grid.ts';
+import { sample, type Window } from './grid.ts';
+import type { Pair } from './looks.ts';
 
-/** A frame at one size: what should look the same in its neighbour, and the cells that say nothing. */
-export type Look = { channels: Grid[]; hidden?: Grid };
-
-const WARPS = 5;
-const FINEST_WARPS = 3;
-const SWEEPS = 8;
+const WARPS = 2;
+const SWEEPS = 5;
 const OVER_RELAXATION = 1.8;
 /** How firmly neighbouring cells hold together, against a gradient of 1 a cell. */
 const STIFFNESS = 0.1;
@@ -15,14 +11,9 @@ const STIFFNESS = 0.1;
 const LOOK_NOISE = 0.02;
 const FLOW_NOISE = 0.05;
 
-export const WHOLE_PICTURE: Rect = { x: 0, y: 0, width: 1, height: 1 };
-
-type Window = { left: number; top: number; right: number; bottom: number };
-
 /** For each cell, the normal equations of its channels' differences, linear about the current flow. */
 function lineariseLooks(
-  first: Look,
-  second: Look,
+  { first, second }: Pair,
   guess: Flow,
   extra: Flow,
   { left, top, right, bottom }: Window,
@@ -114,32 +105,9 @@ function relax(terms: Float32Array, extra: Flow, { left, top, right, bottom }: W
 }
 
 /**
- * Variational optical flow, from the coarsest look to the finest. Only the departure from `guess` is kept smooth,
- * so bare paint moves as the guess says. The two finest sizes are solved only `within` that part of the picture.
+ * Variational optical flow, which brings `extra` to a fraction of a cell, in place. Only this departure from the
+ * guess is kept smooth, so bare paint moves as the guess says. Both are in cells.
  */
-export function refineFlow(firsts: Look[], seconds: Look[], guess: Flow, within: Rect): Flow {
-  let extra: Flow = { x: makeGrid(guess.x), y: makeGrid(guess.x) };
-  let inCells = guess;
-  for (const [level, first] of firsts.entries()) {
-    const size = first.channels[0]!;
-    const { width, height } = size;
-    inCells = { x: resized(guess.x, size, width), y: resized(guess.y, size, height) };
-    extra = {
-      x: resized(extra.x, size, width / extra.x.width),
-      y: resized(extra.y, size, height / extra.y.height),
-    };
-    const part = level < firsts.length - 2 ? WHOLE_PICTURE : within;
-    const window = {
-      left: Math.max(0, Math.floor(part.x * width)),
-      top: Math.max(0, Math.floor(part.y * height)),
-      right: Math.min(width, Math.ceil((part.x + part.width) * width)),
-      bottom: Math.min(height, Math.ceil((part.y + part.height) * height)),
-    };
-    for (let warp = 0; warp < (level < firsts.length - 1 ? WARPS : FINEST_WARPS); warp++) {
-      relax(lineariseLooks(first, seconds[level]!, inCells, extra, window), extra, window);
-    }
-  }
-  const total = (axis: keyof Flow, cells: number) =>
-    makeGrid(extra.x, (_x, _y, at) => (inCells[axis].data[at]! + extra[axis].data[at]!) / cells);
-  return { x: total('x', extra.x.width), y: total('y', extra.x.height) };
+export function refineFlow(pair: Pair, guess: Flow, extra: Flow, window: Window) {
+  for (let warp = 0; warp < WARPS; warp++) relax(lineariseLooks(pair, guess, extra, window), extra, window);
 }

@@ -1,48 +1,7 @@
 import { clamp, type Point } from '@lotlap/domain/geometry';
 import type { Grid } from './grid.ts';
-
-/** Car lengths from the ground under the car's middle: x to its nose, y up, z to its right. */
-export type Place = { x: number; y: number; z: number };
-
-/** One frame's camera. It looks at the car's middle; `scale`, `x` and `y` put its view on the picture. */
-export type Viewpoint = Point & {
-  bearing: number;
-  elevation: number;
-  distance: number;
-  scale: number;
-  aspect: number;
-};
-
-const AIM_HEIGHT = 0.16;
-
-export function eyeOf({ bearing, elevation, distance }: Viewpoint): Place {
-  const out = distance * Math.cos(elevation);
-  return {
-    x: out * Math.cos(bearing),
-    y: AIM_HEIGHT + distance * Math.sin(elevation),
-    z: out * Math.sin(bearing),
-  };
-}
-
-/** From a place to fractions of the picture, and its depth in front of the camera. */
-export function lensOf({ bearing, elevation, distance, scale, aspect, x: left, y: top }: Viewpoint) {
-  const [cos, sin, level, rise] = [
-    Math.cos(bearing),
-    Math.sin(bearing),
-    Math.cos(elevation),
-    Math.sin(elevation),
-  ];
-  return ({ x, y, z }: Place) => {
-    const near = x * cos + z * sin;
-    const depth = distance - near * level - (y - AIM_HEIGHT) * rise;
-    const size = (scale * distance) / depth;
-    return {
-      x: left + size * (x * sin - z * cos),
-      y: top + size * aspect * (near * rise - (y - AIM_HEIGHT) * level),
-      depth,
-    };
-  };
-}
+import { outlineOf } from './outline.ts';
+import { Lens, type Place, type Viewpoint } from './viewpoint.ts';
 
 /** What the fit may vary, as least, usual and most: the camera's circle, and a rough car. Radians and car lengths. */
 const RANGES = {
@@ -60,9 +19,13 @@ const RANGES = {
   roofHalfWidth: [0.08, 0.12, 0.22],
 } as const;
 type Guess = Record<keyof typeof RANGES, number>;
-const NAMES = Object.keys(RANGES) as (keyof Guess)[];
 
-const FIT_ROUNDS = 30;
+/** How one frame may stray from an even lap, in radians, and what a square radian of that costs. */
+const STRAYS = { late: [-0.4, 0, 0.4], roll: [-0.15, 0, 0.15] } as const;
+const STRAY_COST = 1;
+const ON_THE_MARK = { late: 0, roll: 0 };
+
+const FIT_ROUNDS = 22;
 const FIT_FRAMES = 18;
 const DIRECTIONS = Array.from({ length: 16 }, (_, at) => ({
   x: Math.cos((at * Math.PI) / 8),
@@ -76,19 +39,6 @@ function reachOf(points: Point[]) {
     for (const point of points) reach = Math.max(reach, point.x * x + point.y * y);
     return reach;
   });
-}
-
-/** The two ends of each row, in picture widths. */
-export function outlineOf({ data, width, height }: Grid): Point[] {
-  const ends: Point[] = [];
-  for (let y = 0; y < height; y++) {
-    const row = data.subarray(y * width, (y + 1) * width);
-    for (const x of [row.findIndex((cover) => cover > 0.5), row.findLastIndex((cover) => cover > 0.5)]) {
-      if (x >= 0) ends.push({ x: (x + 0.5) / width, y: (y + 0.5) / width });
-    }
-  }
-  // With no car in the frame, the whole picture takes its place.
-  return ends.length > 4 ? ends : [0, 1].flatMap((x) => [0, height / width].map((y) => ({ x, y })));
 }
 
 function cornersOf(car: Guess): Place[] {
@@ -125,45 +75,82 @@ function shapeOf(points: Point[]) {
   };
 }
 
+type Ranges<Name extends string> = Record<Name, readonly [least: number, usual: number, most: number]>;
+
+const usualOf = <Name extends string>(ranges: Ranges<Name>) =>
+  Object.fromEntries(
+    Object.entries<Ranges<Name>[Name]>(ranges).map(([name, [, usual]]) => [name, usual]),
+  ) as Record<Name, number>;
+
+/** Tries a stride in each value in turn: a longer one after a gain, a shorter one the other way after a loss. */
+function descend<Name extends string>(
+  ranges: Ranges<Name>,
+  start: Record<Name, number>,
+  rounds: number,
+  costOf: (values: Record<Name, number>) => number,
+) {
+  const names = Object.keys(ranges) as Name[];
+  const strides = names.map((name) => Math.min(0.2, (ranges[name][2] - ranges[name][0]) / 8));
+  let best = { values: start, cost: costOf(start) };
+  for (let round = 0; round < rounds; round++) {
+    for (const [at, name] of names.entries()) {
+      const values = {
+        ...best.values,
+        [name]: clamp(best.values[name] + strides[at]!, ranges[name][0], ranges[name][2]),
+      };
+      const cost = costOf(values);
+      strides[at]! *= cost < best.cost ? 1.5 : -0.65;
+      if (cost < best.cost) best = { values, cost };
+    }
+  }
+  return best.values;
+}
+
 /** Finds the cameras whose views of a rough car are most like these masks. `turn` is 1 for a clockwise lap. */
 export function fitViewpoints(masks: Grid[], turn: 1 | -1): Viewpoint[] {
   const seen = masks.map((mask) => shapeOf(outlineOf(mask)));
   const aspect = masks[0]!.width / masks[0]!.height;
 
-  const viewpointOf = ({ firstBearing, elevation, distance }: Guess, index: number): Viewpoint => {
-    const bearing = firstBearing + (turn * 2 * Math.PI * index) / masks.length;
-    return { bearing, elevation, distance, scale: 1, aspect: 1, x: 0, y: 0 };
-  };
+  function draw(
+    { firstBearing, elevation, distance }: Guess,
+    corners: Place[],
+    index: number,
+    { late, roll } = ON_THE_MARK,
+  ) {
+    const bearing = firstBearing + late + (turn * 2 * Math.PI * index) / masks.length;
+    const viewpoint = { bearing, elevation, distance, keystone: 0, roll, scale: 1, aspect: 1, x: 0, y: 0 };
+    const lens = new Lens(viewpoint);
+    const shape = shapeOf(corners.map((corner) => lens.pointOf(corner)));
+    const misfit = Math.sqrt(
+      shape.form.reduce((sum, value, at) => sum + (value - seen[index]!.form[at]!) ** 2, 0),
+    );
+    return { viewpoint, shape, misfit };
+  }
 
-  function scored(guess: Guess) {
+  function misfitOf(guess: Guess) {
     const corners = cornersOf(guess);
-    let misfit = 0;
-    for (let index = 0; index < masks.length; index += Math.ceil(masks.length / FIT_FRAMES)) {
-      const { form } = shapeOf(corners.map(lensOf(viewpointOf(guess, index))));
-      misfit += Math.sqrt(form.reduce((sum, value, at) => sum + (value - seen[index]!.form[at]!) ** 2, 0));
-    }
-    return { guess, misfit };
-  }
-
-  let best = scored(Object.fromEntries(NAMES.map((name) => [name, RANGES[name][1]])) as Guess);
-  function attempt(name: keyof Guess, value: number) {
-    const next = scored({ ...best.guess, [name]: clamp(value, RANGES[name][0], RANGES[name][2]) });
-    if (next.misfit < best.misfit) best = next;
-    return next === best;
-  }
-
-  for (let bearing = -3; bearing <= 3; bearing += 0.2) attempt('firstBearing', bearing);
-  const strides = NAMES.map((name) => Math.min(0.2, (RANGES[name][2] - RANGES[name][0]) / 8));
-  for (let round = 0; round < FIT_ROUNDS; round++) {
-    NAMES.forEach(
-      (name, at) => (strides[at]! *= attempt(name, best.guess[name] + strides[at]!) ? 1.5 : -0.65),
+    const every = Math.ceil(masks.length / FIT_FRAMES);
+    return masks.reduce(
+      (sum, _, index) => (index % every ? sum : sum + draw(guess, corners, index).misfit),
+      0,
     );
   }
 
+  const starts = Array.from({ length: 31 }, (_, at) => ({ ...usualOf(RANGES), firstBearing: at * 0.2 - 3 }));
+  const misfits = starts.map(misfitOf);
+  const guess = descend(RANGES, starts[misfits.indexOf(Math.min(...misfits))]!, FIT_ROUNDS, misfitOf);
+  const corners = cornersOf(guess);
+
   return seen.map(({ x, y, size }, index) => {
-    const viewpoint = viewpointOf(best.guess, index);
-    const drawn = shapeOf(cornersOf(best.guess).map(lensOf(viewpoint)));
-    const scale = size / drawn.size;
-    return { ...viewpoint, scale, aspect, x: x - scale * drawn.x, y: (y - scale * drawn.y) * aspect };
+    const stray = descend(
+      STRAYS,
+      ON_THE_MARK,
+      FIT_ROUNDS,
+      (tried) =>
+        draw(guess, corners, index, tried).misfit + STRAY_COST * (tried.late ** 2 + 10 * tried.roll ** 2),
+    );
+    const { viewpoint, shape } = draw(guess, corners, index, stray);
+    const scale = size / shape.size;
+    return { ...viewpoint, scale, aspect, x: x - scale * shape.x, y: (y - scale * shape.y) * aspect };
   });
 }

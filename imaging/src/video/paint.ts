@@ -39,14 +39,11 @@ function paintPlane(
     const mixSlope = isCar ? 0 : row[cell + CELL.length + CELL.sceneryMix]! - mix;
     const cover = isCar ? row[cell + CELL.cover]! : 1;
     const coverSlope = isCar ? row[cell + CELL.length + CELL.cover]! - cover : 0;
-    const still = !isCar && Math.abs(flowX) + Math.abs(flowY) + Math.abs(slopeX) + Math.abs(slopeY) < 64;
-    for (let x = start, at = y * width + start; x < end; x++, at++) {
-      const along = clamp((x + 0.5) * cellsPerPixel - 0.5 - column, 0, 1);
+    let along = Math.max(0, (start + 0.5) * cellsPerPixel - 0.5 - column);
+    // The runs at the picture's edges are half as long again.
+    const stride = Math.min(cellsPerPixel, (1 - along) / Math.max(1, end - start - 1));
+    for (let x = start, at = y * width + start; x < end; x++, at++, along += stride) {
       const ofSecond = mix + mixSlope * along;
-      if (still) {
-        out[at] = first[at]! + (second[at]! - first[at]!) * ofSecond + 0.5;
-        continue;
-      }
       const moveX = flowX + slopeX * along;
       const moveY = flowY + slopeY * along;
       const fromX = (x << 8) - ((moveX * share) | 0);
@@ -58,19 +55,42 @@ function paintPlane(
     }
   }
 
+  const startOf = (column: number) =>
+    column === recipe.width - 1 ? width : column && Math.ceil((column + 0.5) / cellsPerPixel - 0.5);
+  const { left, top, right, bottom } = recipe.window;
   for (let y = 0; y < height; y++) {
     const down = clamp(((y + 0.5) * recipe.height) / height - 0.5, 0, recipe.height - 1.001);
-    for (let at = 0, from = (down | 0) * rowLength; at < rowLength; at++, from++) {
-      row[at] = cells[from]! + (cells[from + rowLength]! - cells[from]!) * (down - (down | 0));
+    if (down < top || down >= bottom - 1) continue;
+    const above = (down | 0) * rowLength;
+    const lower = down - (down | 0);
+    for (let at = left * CELL.length; at < right * CELL.length; at++) {
+      row[at] = cells[above + at]! + (cells[above + rowLength + at]! - cells[above + at]!) * lower;
     }
-    for (let column = 0, start = 0; column < recipe.width - 1; column++) {
-      const end = column === recipe.width - 2 ? width : Math.ceil((column + 1.5) / cellsPerPixel - 0.5);
-      const cover = row[column * CELL.length + CELL.cover]! + row[(column + 1) * CELL.length + CELL.cover]!;
-      if (cover < 2) paintRun(y, start, end, column, false);
+    for (let column = left, start = startOf(left); column < right - 1; column++) {
+      const end = startOf(column + 1);
+      const cell = column * CELL.length;
+      const cover = row[cell + CELL.cover]! + row[cell + CELL.length + CELL.cover]!;
+      const faded =
+        recipe.hasBackdrop &&
+        Math.abs(row[cell + CELL.sceneryMix]! - carMix) +
+          Math.abs(row[cell + CELL.length + CELL.sceneryMix]! - carMix) <
+          1e-3;
+      if (cover < 2 && !faded) paintRun(y, start, end, column, false);
       if (cover > 0) paintRun(y, start, end, column, true);
       start = end;
     }
   }
+}
+
+/** All that a backdrop needs. Takes four bytes at a time, as two pairs. */
+function crossFade(picture: Uint8Array, first: Uint8Array, second: Uint8Array, mix: number) {
+  const words = ({ buffer, length }: Uint8Array) => new Int32Array(buffer, 0, Math.ceil(length / 4));
+  const [out, a, b] = [words(picture), words(first), words(second)];
+  const ofSecond = Math.round(mix * 256);
+  const blend = (p: number, q: number) =>
+    (Math.imul(p & 0xff00ff, 256 - ofSecond) + Math.imul(q & 0xff00ff, ofSecond) + 0x800080) & ~0xff00ff;
+  for (let at = 0; at < out.length; at++)
+    out[at] = (blend(a[at]!, b[at]!) >>> 8) | blend(a[at]! >> 8, b[at]! >> 8);
 }
 
 export async function decodeFrame(picture: Buffer, size: Size) {
@@ -99,6 +119,7 @@ export function inBetweens(
     if (share === 0) return first;
     const recipe = recipeFor(step, share);
     const picture = blankYuv(size);
+    if (recipe.hasBackdrop) crossFade(picture, first, second, recipe.carMix);
     planesOf(picture, size).forEach((plane, at) =>
       paintPlane(plane, before[at]!.data, after[at]!.data, recipe),
     );

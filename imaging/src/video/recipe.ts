@@ -1,10 +1,17 @@
 import { clamp, type Size } from '@lotlap/domain/geometry';
 import { flowThrough } from '../motion/flow.ts';
-import { centreOf, type Grid, valueAt } from '../motion/grid.ts';
+import { centreOf, type Grid, valueAt, type Window, windowOf } from '../motion/grid.ts';
+import { around } from '../motion/outline.ts';
 import type { Step } from '../motion/record.ts';
 
 /** For each cell of an in-between: both layers' flow, the car's cover, and the second frame's share of the scenery. */
-export type Recipe = Size & { cells: Float32Array; share: number; carMix: number };
+export type Recipe = Size & {
+  cells: Float32Array;
+  window: Window;
+  share: number;
+  carMix: number;
+  hasBackdrop: boolean;
+};
 
 export const CELL = {
   carX: 0,
@@ -15,6 +22,8 @@ export const CELL = {
   sceneryMix: 5,
   length: 6,
 } as const;
+
+const STILL = { x: 0, y: 0 };
 
 /** Any part of a cell counts as all of it, so that the car's edge is never left to the scenery. */
 const coverAt = (mask: Grid, x: number, y: number) => Math.min(1, 8 * valueAt(mask, x, y));
@@ -29,12 +38,16 @@ export function recipeFor({ car, scenery, masks: [first, second] }: Step, share:
   const [back, ahead, time] = [2 * share, 2 * (1 - share), 2 * share - 1];
   // Favouring the nearer frame keeps a ghost faint where the flow is wrong.
   const mix = share * share * (3 - 2 * share);
-  for (let row = 0, at = 0; row < height; row++) {
-    for (let column = 0; column < width; column++, at += CELL.length) {
+  const window = scenery
+    ? { left: 0, top: 0, right: width, bottom: height }
+    : windowOf(around([first, second]), car.x);
+  for (let row = window.top; row < window.bottom; row++) {
+    for (let column = window.left; column < window.right; column++) {
+      const at = (row * width + column) * CELL.length;
       const point = centreOf(car.x, column, row);
       const { x, y } = point;
       const near = flowThrough(car, point, time);
-      const far = flowThrough(scenery, point, time);
+      const far = scenery ? flowThrough(scenery, point, time) : STILL;
       const hiddenBefore = coverAt(first, x - back * far.x, y - back * far.y);
       const hiddenAfter = coverAt(second, x + ahead * far.x, y + ahead * far.y);
       const before = (1 - mix) * (1.000001 - hiddenBefore) * inPicture(x - back * far.x, y - back * far.y);
@@ -48,9 +61,9 @@ export function recipeFor({ car, scenery, masks: [first, second] }: Step, share:
       cells[at + CELL.cover] = Math.max(
         coverAt(first, x - back * near.x, y - back * near.y),
         coverAt(second, x + ahead * near.x, y + ahead * near.y),
-        Math.min(hiddenBefore, hiddenAfter),
+        Math.min(1, 4 * hiddenBefore, 4 * hiddenAfter),
       );
     }
   }
-  return { width, height, cells, share, carMix: mix };
+  return { width, height, cells, window, share, carMix: mix, hasBackdrop: !scenery };
 }

@@ -4,7 +4,7 @@ export type Plane = Size & { data: Uint8Array };
 
 /** A 4:2:0 picture in memory that threads share: brightness, then two colour planes at half the size. */
 export const blankYuv = ({ width, height }: Size) =>
-  new Uint8Array(new SharedArrayBuffer(width * height * 1.5));
+  new Uint8Array(new SharedArrayBuffer(4 * Math.ceil((width * height * 1.5) / 4)), 0, width * height * 1.5);
 
 export function planesOf({ buffer }: Uint8Array, { width, height }: Size): [Plane, Plane, Plane] {
   const area = width * height;
