@@ -106,7 +106,8 @@ export function DevPanel({ walk, memoryApi, signedIn, onUseMemory }: DevPanelPro
       <IconButton
         icon={open ? 'chevron-left' : 'tool'}
         label="Development tools"
-        size={14}
+        size={10}
+        hitSlop={space.gutter}
         style={styles.tab}
         onPress={() => setOpen(!open)}
       />
@@ -132,5 +133,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.warningWash,
   },
   content: { gap: space.gutter, padding: space.gutter },
-  tab: { minWidth: 22, borderRadius: 0, backgroundColor: colors.warningFill },
+  tab: { minWidth: space.gutter, borderRadius: 0, backgroundColor: colors.warningFill },
 });

@@ -13,7 +13,7 @@ import { Observable } from '@/utils/observable';
 import { Compass } from './compass';
 import { isLevel, isSteady, isTimeToShoot, MOVING_TOLERANCE_DEG, SETTLE_MS, STANDING_DEG } from './rules';
 import { Shutter } from './shutter';
-import { type CaptureState, type Mishap, nextMarker } from './state';
+import { type CaptureState, type Mishap, nextMarker, STEP_BACK_DEG } from './state';
 
 const COMPASS_WAIT_MS = 1_500;
 const MISHAP_MS = 2_500;
@@ -117,7 +117,9 @@ export class CaptureSession extends Observable {
     const headingDeg = this.originDeg === null ? null : wrap(aim.headingDeg - this.originDeg, 360);
     const steady = isSteady(aim, degPerS);
     const guided = automatic && headingDeg !== null;
-    const target = guided ? nextMarker(taken, headingDeg, direction) : this.state.target;
+    const target = guided
+      ? nextMarker(taken, headingDeg - direction * STEP_BACK_DEG, direction)
+      : this.state.target;
     this.update({ compass: 'live', aim, headingDeg, steady, target });
     if (!guided || shooting || mishap === 'unsaved' || !steady || !isLevel(kind, aim)) return;
 

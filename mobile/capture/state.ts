@@ -2,7 +2,7 @@ import { type FrameKind, headingOf, wrap } from '@lotlap/domain';
 import type { Aim } from '@/device/types';
 
 /** A missed marker is worth stepping back for until it is this far behind. After that it comes round again. */
-const STEP_BACK_DEG = 16;
+export const STEP_BACK_DEG = 16;
 
 /** What just went wrong: the phone turned too far, it stood between markers, or the camera or storage failed. */
 export type Mishap = 'moved' | 'between' | 'camera' | 'unsaved';
@@ -35,8 +35,7 @@ export const isManual = ({ automatic, compass }: CaptureState) => !automatic || 
 
 /** The first marker without a photo on the way from a heading. */
 export function nextMarker(taken: boolean[], headingDeg: number, direction: number) {
-  const aheadDeg = (index: number) =>
-    wrap((headingOf(index, taken.length) - headingDeg) * direction + STEP_BACK_DEG, 360);
+  const aheadDeg = (index: number) => wrap((headingOf(index, taken.length) - headingDeg) * direction, 360);
   const missing = taken.flatMap((done, index) => (done ? [] : index));
   return missing.length === 0 ? null : missing.reduce((a, b) => (aheadDeg(b) < aheadDeg(a) ? b : a));
 }

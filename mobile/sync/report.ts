@@ -1,20 +1,8 @@
-import { damageReportHtml, type Finding, type Hotspot } from '@lotlap/domain';
+import { damageReportHtml, type Finding } from '@lotlap/domain';
 import type { Printer } from '@/device/types';
-import { lapOf, type PictureSource, sourceOf } from '@/utils/frames';
+import { pictureOfPlace, type PictureSource } from '@/utils/frames';
 import type { LotVehicle } from './lot';
 import type { PhotoLibrary } from './photoLibrary';
-
-/** The picture on which a hotspot is marked. */
-export function pictureOfPlace(vehicle: LotVehicle, { frameIndex }: Hotspot) {
-  if (frameIndex !== null) {
-    const frame = lapOf(vehicle, 'exterior')[frameIndex];
-    return frame ? { ...sourceOf(frame), width: frame.width, height: frame.height } : null;
-  }
-  const { panorama } = vehicle;
-  return panorama?.remoteKey
-    ? { photoKey: panorama.remoteKey, url: panorama.smallUrl, width: 2, height: 1 }
-    : null;
-}
 
 /** Prints on the device, so it works offline. `lacking` counts the findings with a picture that it could not get. */
 export async function printReport(

@@ -2,6 +2,7 @@ import {
   type Frame,
   frameCountOf,
   type FrameKind,
+  type HotspotPlace,
   type Size,
   type SpinPictures,
   type VehicleDetail,
@@ -27,6 +28,18 @@ export function lapOf({ frames, angleCount }: VehicleDetail, kind: FrameKind) {
 export const isWhole = (vehicle: VehicleDetail, kind: FrameKind) => !lapOf(vehicle, kind).includes(null);
 
 export const sourceOf = (frame: Frame): PictureSource => ({ photoKey: frame.id, url: frame.previewUrl });
+
+/** The picture on which a hotspot is marked. */
+export function pictureOfPlace(vehicle: VehicleDetail, { frameIndex }: HotspotPlace) {
+  if (frameIndex !== null) {
+    const frame = lapOf(vehicle, 'exterior')[frameIndex];
+    return frame ? { ...sourceOf(frame), width: frame.width, height: frame.height } : null;
+  }
+  const { panorama } = vehicle;
+  return panorama?.remoteKey
+    ? { photoKey: panorama.remoteKey, url: panorama.smallUrl, width: 2, height: 1 }
+    : null;
+}
 
 export const frameName = ({ kind, index }: Pick<Frame, 'kind' | 'index'>, angleCount: number) =>
   kind === 'exterior' ? `Frame ${index + 1} · ${viewName(index, angleCount)}` : `Interior frame ${index + 1}`;

@@ -18,6 +18,7 @@ export type DamageReport = {
 
 type Numbered = Finding & { number: number };
 
+const MAX_NOTE_LINES = 15;
 const BOX = { width: 300, height: 200 };
 /** How much of the panorama's width surrounds an interior finding. */
 const INTERIOR_SPAN = 80 / 360;
@@ -84,11 +85,15 @@ function markedPicture({ hotspot, picture, number }: Numbered, angleCount: numbe
   );
 }
 
+/** A note of very many short lines runs on, so that its finding still fits a page. */
+const printable = (note: string) =>
+  note.split('\n').length > MAX_NOTE_LINES ? note.replace(/\s+/g, ' ') : note;
+
 function findingBody(finding: Numbered, angleCount: number, shelf: Shelf) {
   const { title, note, severity } = finding.hotspot;
   return markup`
     <h3><span class="tag ${severity}">${finding.number}</span> <bdi>${title}</bdi> <span class="tag ${severity}">${severity && SEVERITY_LABELS[severity]}</span></h3>
-    ${note && markup`<p dir="auto">${note.replace(/\n\s*\n/g, '\n')}</p>`}
+    ${note && markup`<p dir="auto">${printable(note)}</p>`}
     <div class="photos">
       ${markedPicture(finding, angleCount, shelf)}
       ${finding.closeupSrc && figure('Close-up', shelf.show(finding.closeupSrc, BOX.width, BOX.height))}

@@ -8,7 +8,7 @@ import { Helper, Section } from '@/components/Section';
 import { SeverityChip } from '@/components/SeverityChip';
 import { Thumbnail } from '@/components/Thumbnail';
 import { useDamageReport } from '@/hooks/useDamageReport';
-import { pictureOfPlace } from '@/sync/report';
+import { pictureOfPlace } from '@/utils/frames';
 import { joinFacts } from '@/utils/text';
 import { type VehicleScreenProps, withVehicle } from './withVehicle';
 

@@ -21,6 +21,7 @@ import { Segmented } from '@/components/Form/Segmented';
 import { Select } from '@/components/Form/Select';
 import { TextField } from '@/components/Form/TextField';
 import { Column } from '@/components/Layout';
+import { PlacePreview } from '@/components/PlacePreview';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useConfirm } from '@/context/ConfirmContext';
@@ -95,6 +96,7 @@ function Form({ vehicle, hotspotId, place, existing }: FormProps) {
       footer={<Button label="Save" busy={save.busy} onPress={() => handleSubmit(save.run)()} />}
     >
       <Column gap="gutter">
+        <PlacePreview vehicle={vehicle} place={place} type={type} />
         <Segmented label="Type" options={TYPES} value={type} onChange={setType} />
         <TextField
           control={control}

@@ -61,7 +61,7 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
         />
         <SwitchRow
           label="Upload over Wi-Fi only"
-          helper="Photos wait on the phone until it finds Wi-Fi."
+          helper="Photos never use mobile data."
           value={dealership.wifiOnly}
           disabled={!canChange}
           onChange={(wifiOnly) => update({ wifiOnly })}

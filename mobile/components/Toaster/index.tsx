@@ -1,10 +1,10 @@
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
-import { type ColorRole, colors, radius, space, widths } from '@/constants/theme';
+import { type ColorRole, colors, radius, space, TARGET_PT, widths } from '@/constants/theme';
 import { TOAST_MS } from '@/constants/timing';
 import { messageOf } from '@/utils/text';
 
@@ -41,19 +41,27 @@ const BODIES = {
 
 export function Toaster() {
   const { top } = useSafeAreaInsets();
-  // Under the header, so that Back stays within reach.
   return (
-    <ToastManager
-      config={BODIES}
-      useModal={false}
-      showProgressBar={false}
-      duration={TOAST_MS}
-      topOffset={top + 56}
-    />
+    <View style={styles.host}>
+      <ToastManager
+        config={BODIES}
+        useModal={false}
+        showProgressBar={false}
+        duration={TOAST_MS}
+        topOffset={top + 2}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '90%', maxWidth: widths.form, paddingLeft: space.card, borderRadius: radius.button },
+  // Over the title, so that the header's buttons stay within reach.
+  host: {
+    ...StyleSheet.absoluteFill,
+    left: TARGET_PT + space.hair,
+    right: TARGET_PT + space.hair,
+    pointerEvents: 'box-none',
+  },
+  toast: { width: '100%', maxWidth: widths.form, paddingLeft: space.card, borderRadius: radius.button },
   text: { flex: 1, paddingVertical: space.gutter },
 });

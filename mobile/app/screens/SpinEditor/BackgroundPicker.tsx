@@ -22,7 +22,7 @@ export function BackgroundPicker({ backgrounds, original, value, onChange }: Bac
       choice.backgroundMode === value.backgroundMode && choice.backgroundId === value.backgroundId;
     return (
       <Touchable
-        key={choice.backgroundId}
+        key={choice.backgroundId ?? choice.backgroundMode}
         role="radio"
         aria-checked={chosen}
         style={styles.swatch}

@@ -1,0 +1,212 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, pass, press, see, type } from './support/app';
+import { CAR } from './support/cars';
+import { photoNamed } from './support/photos';
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] }));
+
+async function openCar(status: 'draft' | 'ready') {
+  const app = await openApp({
+    prepare: ({ api, addReadyCar }) =>
+      status === 'ready' ? addReadyCar() : api.vehicles.create({ ...CAR, angleCount: 24 }),
+  });
+  await press(/2021 Honda Accord/);
+  return app;
+}
+
+test('a vehicle is added, edited and deleted', async () => {
+  await openApp();
+  await see('No vehicles yet — add your first car');
+  await press('Add vehicle');
+  const fields = {
+    VIN: CAR.vin.slice(1),
+    'Stock number': 'A1',
+    Year: '2021',
+    Make: 'Honda',
+    Model: 'Accord',
+  };
+  for (const [label, text] of Object.entries(fields)) await type(label, text);
+  await press('Save');
+  await see('VIN must be 17 characters');
+  await press('Back');
+  await see('Discard your changes?');
+  await press('Cancel');
+  await type('VIN', CAR.vin.toLowerCase());
+  await press('Save');
+  await see('Walk once round the car');
+
+  await press('Edit vehicle');
+  expect(await screen.findByLabelText('VIN')).toHaveDisplayValue(CAR.vin);
+  await press('Delete vehicle');
+  await press('Delete');
+  await see('No vehicles yet — add your first car');
+});
+
+test('a spin is walked, edited and published', async () => {
+  const { device, aim } = await openCar('draft');
+  await press('Shoot spin');
+  await see('Face the nose of the car and press the shutter');
+  await aim(200);
+  await press('Shutter');
+  for (let index = 1; index < 24; index++) await aim(200 - index * 15);
+  expect(device.buzz).toHaveBeenCalledTimes(24);
+  expect(device.holdScreen).toHaveBeenCalledWith('landscape');
+
+  await press('Done');
+  await see('Spin editor');
+  expect(device.holdScreen.mock.results[0].value).toHaveBeenCalled();
+  await press(/^Crop/, 'switch');
+  await press('Save');
+  await see('No hotspots yet');
+  await pass(2000);
+  await press('Publish');
+  await press('Share link');
+  expect(device.outputs.shareLink).toHaveBeenCalledWith(
+    expect.stringContaining('/tours/'),
+    '2021 Honda Accord',
+  );
+});
+
+test('the camera stays closed without its permission, or with under 500 MB free', async () => {
+  const { device } = await openCar('draft');
+  device.camera.permission.mockResolvedValueOnce('denied');
+  await press('Shoot spin');
+  await press('Open settings');
+  expect(device.camera.openSettings).toHaveBeenCalled();
+  await press('Back');
+
+  device.photos.freeBytes = async () => 499 * 1024 ** 2;
+  await press('Shoot spin');
+  await see(/Only 499 MB is free/);
+  expect(screen.queryByLabelText('Shutter')).toBeNull();
+});
+
+test('offline and with no compass, an interior is shot by hand and shown side by side', async () => {
+  const { setOnline } = await openCar('draft');
+  await setOnline(false);
+  await press('Interior', 'tab');
+  await press('Shoot interior');
+  await see('No compass: manual shutter');
+  for (let shots = 0; shots < 12; shots++) await press('Shutter');
+  await press('Done');
+  await see(/side by side/);
+  await see('12 photos waiting to upload');
+  await setOnline(true);
+  await see(/12 of 12 uploaded/);
+});
+
+test('imports refuse too few photos and a panorama of the wrong shape', async () => {
+  const { device } = await openCar('draft');
+  const lap = (count) => Array.from({ length: count }, (_, at) => photoNamed(`${count - at}.jpg`));
+  device.picker.choose
+    .mockResolvedValueOnce([photoNamed('cabin.jpg', 4000, 3000)])
+    .mockResolvedValueOnce(lap(23))
+    .mockResolvedValueOnce(lap(30));
+  await press('Interior', 'tab');
+  await press('Import 360°');
+  await see(/This one is 4000 × 3000/);
+
+  await press('Exterior', 'tab');
+  await press('Import photos');
+  await press('Choose photos');
+  await see('A spin needs at least 24 photos. You chose 23.');
+  await press('Choose photos');
+  await see('1.jpg · 1 of 30');
+  await press('Import 24 photos');
+  await see('Spin editor');
+});
+
+test('offline, damage is marked and its report is printed and shared', async () => {
+  const { device, setOnline } = await openCar('ready');
+  await see('Edit spin');
+  await setOnline(false);
+  await see('Offline — uploads will resume');
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+
+  device.picker.shoot.mockResolvedValueOnce([photoNamed('scratch.jpg')]);
+  await press('Hotspots', 'tab');
+  await press('Add hotspot');
+  await press('Damage', 'radio');
+  await type('Title', 'Rear bumper scratch');
+  await press('Severe', 'radio');
+  await press(/^Panel/);
+  await press('Rear bumper', 'radio');
+  await press('Take photo');
+  await press('Save');
+  await press('Damage report');
+  await press('Generate report');
+  await pass(100);
+
+  const [[html]] = device.outputs.printer.print.mock.calls;
+  expect(html).toMatch(/<h2>Rear bumper<\/h2>.*Rear bumper scratch.*Severe/s);
+  expect(html).toContain('href="data:small-scratch.jpg"');
+  expect(device.outputs.share).toHaveBeenCalledWith({
+    uri: 'file:///report.pdf',
+    name: 'A1-damage-report.pdf',
+    mimeType: 'application/pdf',
+  });
+});
+
+test('with photo access denied, an export cannot be saved but can be shared', async () => {
+  const { device, switches } = await openCar('ready');
+  device.outputs.save.mockResolvedValue(null);
+  await press('Outputs', 'tab');
+  await press('Export MP4');
+  await see('Queued');
+  await pass(3000);
+  await press('Preview');
+  await press('Close');
+  await press('Save');
+  await see(/Photo access is off/);
+  await press('Share');
+  expect(device.outputs.share).toHaveBeenCalledWith(expect.objectContaining({ name: 'A1-spin-HD.mp4' }));
+
+  switches.failRenders = true;
+  await press('Export GIF');
+  await pass(3000);
+  await see('Failed');
+});
+
+test('an owner changes the defaults, the backgrounds and the staff', async () => {
+  const { device } = await openApp();
+  await press('Settings');
+  await press('72', 'radio');
+  await pass(100);
+  expect(screen.getByRole('radio', { name: '72' })).toBeChecked();
+
+  device.picker.choose.mockResolvedValueOnce([photoNamed('Front_showroom.jpg')]);
+  await press(/^Backgrounds/);
+  await press('Add image');
+  await see('Front showroom');
+  await press('Back');
+
+  await press(/^Staff/);
+  await type('E-mail address', 'New@Lotlap.test');
+  await press('Add to staff');
+  await see('new@lotlap.test');
+
+  for (const title of ['Inventory feed', 'Delivery targets', 'API keys']) {
+    await press('Back');
+    await press(new RegExp(`^${title}`));
+    await pass(100);
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  }
+});
+
+test('a photographer cannot change the defaults, and is warned of unsent work when signing out', async () => {
+  const { setOnline } = await openApp({
+    email: 'photographer@lotlap.test',
+    prepare: ({ api }) => api.vehicles.create(CAR),
+  });
+  await press(/2021 Honda Accord/);
+  await setOnline(false);
+  await press('24 angles', 'radio');
+  await press('Back');
+  await press('Settings');
+  await see('Only an owner can change these.');
+  expect(screen.queryByText('Staff')).toBeNull();
+  await press('Sign out');
+  await see(/Work on 1 vehicle has not reached the server/);
+  await press('Sign out');
+  await see('Send code');
+});
