@@ -1,6 +1,7 @@
 import type { Point, Size } from '@lotlap/domain/geometry';
 import type { Flow } from './flow.ts';
-import { centreOf, endsOfRow, filled, makeGrid, softened } from './grid.ts';
+import { centreOf, filled, type Grid, makeGrid, softened } from './grid.ts';
+import { endsOfRow } from './outline.ts';
 import { halfwayBetween, Lens, placeAlong, type Ray, type Viewpoint } from './viewpoint.ts';
 
 /** How far the ray through a point goes before it meets something. */
