@@ -1,9 +1,10 @@
 import type { Point } from '@lotlap/domain/geometry';
-import { type Camera, project } from './camera.ts';
+import { type Camera, project, raysOf } from './camera.ts';
 import cabinPoses from './cabin/poses.json' with { type: 'json' };
 import lapPoses from './lap/poses.json' with { type: 'json' };
 import { framePath, maskPath, samplePath } from './paths.ts';
 import { car } from './render/car-shape.ts';
+import { chance } from './render/shapes.ts';
 import { along, dot, unit, type Vector, vector } from './vector.ts';
 
 export { project };
@@ -31,7 +32,7 @@ export const sampleCloseupPath = samplePath('closeup.jpg');
 function firstTouch(from: Vector, towards: Vector): Vector {
   const ray = unit(along(towards, from, -1));
   let point = from;
-  for (let step = 0; step < 2000; step++) {
+  for (let step = 0; step < 600; step++) {
     const gap = car(point.x, point.y, point.z);
     if (gap < 0.0005) break;
     point = along(point, ray, Math.min(0.1, gap * 0.7));
@@ -57,6 +58,18 @@ export const landmarks = {
   leftFuelFlap: { frameIndex: 25, point: onSide(-1.58, 0.94, -1) },
   leftFrontDoor: { frameIndex: 28, point: onSide(0.35, 0.7, -1) },
 };
+
+/** Wherever taps at random on the photos would land, the same each time. */
+export function randomSpots(count: number) {
+  const spots = [];
+  for (let tap = 0; spots.length < count; tap++) {
+    const { index, camera } = sampleLap[tap % sampleLap.length]!;
+    const ray = raysOf(camera)(camera.width * chance(tap, 7), camera.height * chance(tap, 8));
+    const point = firstTouch(camera.position, along(camera.position, ray, 1));
+    if (car(point.x, point.y, point.z) < 0.001) spots.push({ frameIndex: index, point });
+  }
+  return spots;
+}
 
 /** Where a point of the body shows in a photo, in fractions, or null when the car hides it. */
 export function sight(camera: Camera, point: Vector): Point | null {

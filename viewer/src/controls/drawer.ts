@@ -3,7 +3,9 @@ import type { Stage } from '../stage/stage.ts';
 
 /** Where there is no room beside or below the picture, the details slide over it. */
 export function createDrawer(details: HTMLElement, stage: Stage, hotspotCount: number) {
-  const control = iconButton(hotspotCount ? 'Features and damage' : 'Details', 'list', () => toggle(true));
+  const control = iconButton(hotspotCount ? `Features and damage: ${hotspotCount}` : 'Details', 'list', () =>
+    toggle(true),
+  );
   const closer = iconButton('Close the list', 'close', () => toggle(false));
 
   function toggle(open: boolean) {

@@ -53,6 +53,7 @@ h1 {
   font-weight: 600;
   line-height: 1.25;
   letter-spacing: -0.01em;
+  text-wrap: balance;
 }
 
 button {
@@ -100,6 +101,7 @@ svg {
     color: var(--muted);
     font-size: 1rem;
     line-height: 1.4;
+    text-wrap: balance;
   }
 }
 

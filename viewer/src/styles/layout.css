@@ -39,6 +39,13 @@
   }
 }
 
+@media (max-height: 399px) {
+  .hint {
+    inset: 18px 108px auto var(--gutter);
+    margin-left: 0;
+  }
+}
+
 @media (min-width: 960px) and (min-aspect-ratio: 3/2), (max-aspect-ratio: 4/5) and (min-height: 540px) {
   .tour:not(.filled) {
     .title {
@@ -110,6 +117,9 @@
 
 .tour .card.large {
   grid-area: 1 / 1 / -1 / -1;
+  max-height: none;
+  margin: 0;
+  border-radius: 0;
   width: auto;
   place-self: stretch;
   .note {

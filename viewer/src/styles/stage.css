@@ -56,6 +56,7 @@
 
 .hint {
   position: absolute;
+  z-index: 1;
   right: var(--gutter);
   bottom: var(--hint-lift, 68px);
   left: var(--gutter);
