@@ -37,3 +37,5 @@ export async function openCluster(settings?: Variables) {
     },
   };
 }
+
+export type Cluster = Awaited<ReturnType<typeof openCluster>>;

@@ -1,9 +1,19 @@
+import { readdirSync } from 'node:fs';
+import { constants, getPriority, setPriority } from 'node:os';
 import { startWorker } from '../jobs/worker.ts';
 import type { Services } from '../services.ts';
 import { drainOnSignal } from './process.ts';
 
+/** Linux sets priority for each thread, and later threads inherit it. */
+function yieldToApi() {
+  const threads = process.platform === 'linux' ? readdirSync('/proc/self/task').map(Number) : [0];
+  for (const thread of threads)
+    setPriority(thread, Math.max(getPriority(thread), constants.priority.PRIORITY_BELOW_NORMAL));
+}
+
 /** The life of a supervised worker process. */
 export async function runWorker(services: Services) {
+  yieldToApi();
   process.once('disconnect', () => process.kill(process.pid, 'SIGTERM'));
   if (process.connected === false) process.exit(1);
   const worker = await startWorker(services, (err) => {

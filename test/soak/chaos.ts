@@ -1,0 +1,64 @@
+import { randomInt } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { until } from '@lotlap/dev/client';
+import type { Cluster } from '../support/cluster.ts';
+
+/** Runs one API and two workers, and once begun harms one of them every few seconds. */
+export async function startChaos({ startApi, startWorker, sql }: Cluster) {
+  const tally = { workersKilled: 0, apisKilled: 0, connectionCuts: 0, slowestResumeSeconds: 0 };
+  let api = await startApi();
+  let workers = await Promise.all([startWorker(), startWorker()]);
+
+  async function killWorker() {
+    const [victim, other] = workers.reverse();
+    await victim!.stop('SIGKILL');
+    const killedAt = Date.now();
+    const held = await sql(
+      `select id || ' ' || attempts as run from graphile_worker.jobs where locked_by is not null and pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))`,
+    );
+    const resumed = until(
+      async () =>
+        (
+          await sql(`select from graphile_worker.jobs where id || ' ' || attempts = any($1)`, [
+            held.map(({ run }) => run),
+          ])
+        ).length === 0,
+    ).then(() => {
+      tally.slowestResumeSeconds = Math.max(tally.slowestResumeSeconds, (Date.now() - killedAt) / 1000);
+    });
+    workers = [await startWorker(), other!];
+    await resumed;
+    tally.workersKilled++;
+  }
+
+  async function killApi() {
+    await api.stop('SIGKILL');
+    api = await startApi();
+    tally.apisKilled++;
+  }
+
+  async function cutConnections() {
+    await sql(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and usename = current_user and pid <> pg_backend_pid()',
+    );
+    workers = await Promise.all(workers.map(({ exited }) => exited.then(() => startWorker())));
+    tally.connectionCuts++;
+  }
+
+  const faults = [killWorker, killApi, killWorker, cutConnections];
+  let calming = false;
+  let running = Promise.resolve();
+
+  async function harm() {
+    for (let turn = 0; !calming; turn++) {
+      await sleep(randomInt(4000, 14_000));
+      await faults[turn % faults.length]!();
+    }
+  }
+
+  return {
+    tally,
+    begin: () => void (running = harm()),
+    calm: () => ((calming = true), running),
+  };
+}
