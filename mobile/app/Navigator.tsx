@@ -10,6 +10,7 @@ import { InventoryProvider } from '@/context/InventoryContext';
 import { RequestsProvider } from '@/context/RequestsProvider';
 import { useSession } from '@/context/SessionContext';
 import { UploadsProvider } from '@/context/UploadsContext';
+import { useBackgrounds } from '@/hooks/useBackgrounds';
 import { linkingUnder, type StackRoutes } from './routes';
 import { ApiKeys } from './screens/ApiKeys';
 import { Backgrounds } from './screens/Backgrounds';
@@ -54,6 +55,8 @@ function SignedIn({ basePath }: NavigatorProps) {
     refetchInterval: IDLE_POLL_MS * 4,
     notifyOnChangeProps: [],
   });
+  // Fetched now, so that the editor can offer them once the signal has gone.
+  useBackgrounds();
   const linking = useMemo(() => (basePath === undefined ? undefined : linkingUnder(basePath)), [basePath]);
   return (
     <NavigationContainer {...CONTAINER} linking={linking}>

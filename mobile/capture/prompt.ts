@@ -38,7 +38,7 @@ export function promptFor(state: CaptureState): string {
     if (!taken.includes(true) && target === 0) return words.begin;
     return kind === 'exterior'
       ? `${viewName(target, taken.length)}: match the outline and press the shutter`
-      : `Turn about the lens to ${headingOf(target, taken.length)}° and press the shutter`;
+      : `Turn about the lens to ${target || 12} o'clock and press the shutter`;
   }
   if (aim && aim.landscape !== (kind === 'exterior')) return words.hold;
   if (resumeMarker(state) !== null) return 'Line up with your last photo and press Resume';

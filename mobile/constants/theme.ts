@@ -45,7 +45,7 @@ export const fonts = {
 export const textSizes = {
   page: 24,
   sheet: 21,
-  card: 19,
+
   header: 18,
   body: 16,
   small: 14,

@@ -1,4 +1,4 @@
-import { tidyVin, type Vehicle, VEHICLES_PER_PAGE, type VehicleStatus } from '@lotlap/domain';
+import { VEHICLES_PER_PAGE, type VehicleStatus } from '@lotlap/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
@@ -6,19 +6,10 @@ import { BACKFILL_INTERVAL_MS, BUSY_POLL_MS, IDLE_POLL_MS, SEARCH_DELAY_MS } fro
 import { useInventory } from '@/context/InventoryContext';
 import { useOnline } from '@/context/ServicesContext';
 import type { Lot } from '@/sync/lot';
-import { KEPT_ROWS, newestFirst } from '@/sync/vehicleCache';
-
-type Filter = { search: string; status?: VehicleStatus };
+import { matcher, newestFirst } from '@/sync/rows';
+import { KEPT_ROWS } from '@/sync/vehicleCache';
 
 const standStill = () => () => {};
-
-function matcher({ search, status }: Filter) {
-  const stockPart = search.toLowerCase();
-  const vinPart = tidyVin(search);
-  return (vehicle: Vehicle) =>
-    (!status || vehicle.status === status) &&
-    (vehicle.stockNo.toLowerCase().includes(stockPart) || (vinPart !== '' && vehicle.vin.includes(vinPart)));
-}
 
 function useSettled(text: string) {
   const [settled, setSettled] = useState(text);

@@ -133,3 +133,13 @@ test('listed vehicles stay for offline use, and one deleted elsewhere goes at th
   phone = await phone.restart({ online: false });
   expect(phone.lot.all()).toMatchObject([{ stockNo: 'B2' }]);
 });
+
+test('a vehicle that has left a filter elsewhere leaves it here too, without being forgotten', async () => {
+  const { openPhone, api } = await openDealership();
+  const { id } = await finish(api.vehicles.create(CAR));
+  const { lot } = await openPhone();
+  await finish(lot.loadPage({}));
+  await finish(api.vehicles.update(id, { stockNo: 'B2' }));
+  await finish(lot.loadPage({ search: 'a1' }));
+  expect(lot.all()).toMatchObject([{ stockNo: 'B2' }]);
+});

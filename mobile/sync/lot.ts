@@ -9,6 +9,7 @@ import type { Connection } from './connection';
 import { Outbox } from './outbox';
 import { PhotoLibrary } from './photoLibrary';
 import { Records } from './records';
+import { absentFrom } from './rows';
 import { sendChange } from './send';
 import { VehicleCache } from './vehicleCache';
 
@@ -23,6 +24,8 @@ type LotParts = {
   clock: Clock;
   newId(): string;
 };
+
+const RECHECKS_PER_PAGE = 10;
 
 const isMissing = (error: unknown) => error instanceof ApiError && error.kind === 'missing';
 
@@ -104,7 +107,14 @@ export class Lot extends Observable {
   async loadPage(query: VehicleQuery) {
     const { writes } = this.cache;
     const page = await this.parts.connection.api.vehicles.list(query);
-    await this.cache.mergePage(page, !query.search && !query.status, writes);
+    const untouched = ({ id }: { id: string }) => !this.cache.writtenSince(id, writes);
+    const absent = absentFrom(page, query, [...this.cache.vehicles.values()])
+      .filter(untouched)
+      .map(({ id }) => id);
+    // Absent from the whole list means deleted. Absent from a filtered one may only mean changed.
+    const filtered = Boolean(query.search || query.status);
+    await this.cache.mergeRows(page.items.filter(untouched), filtered ? [] : absent);
+    if (filtered) await Promise.all(absent.slice(0, RECHECKS_PER_PAGE).map((id) => this.refresh(id)));
     return page;
   }
 

@@ -1,16 +1,14 @@
-import { type Vehicle, type VehiclePage, VEHICLES_PER_PAGE } from '@lotlap/domain';
+import type { Vehicle } from '@lotlap/domain';
 import { Observable } from '@/utils/observable';
 import { fromSummary, type KnownVehicle } from './apply';
 import type { Records } from './records';
+import { newestFirst } from './rows';
 
 /** How many of the newest vehicles stay on the device as rows, and how many of the last used with their media. */
 export const KEPT_ROWS = 500;
 const KEPT_DETAILS = 40;
 
 export type StoredVehicle = { usedAt: number; vehicle: KnownVehicle };
-
-export const newestFirst = (a: Vehicle, b: Vehicle) =>
-  a.createdAt === b.createdAt ? 0 : a.createdAt < b.createdAt ? 1 : -1;
 
 const summaryOf = ({ frames, spin, panorama, hotspots, detailed, ...summary }: KnownVehicle): Vehicle =>
   summary;
@@ -67,18 +65,9 @@ export class VehicleCache extends Observable {
     this.stored.add(id);
   }
 
-  /** A page of the `whole` list, with no search or filter, also shows which vehicles were deleted elsewhere. */
-  mergePage({ items, page, total }: VehiclePage, whole: boolean, writesAtStart: number) {
-    for (const row of items) if (!this.writtenSince(row.id, writesAtStart)) this.mergeRow(row);
-    const listed = new Set(items.map(({ id }) => id));
-    const [newest, oldest] = [items[0]?.createdAt ?? '', items.at(-1)?.createdAt ?? ''];
-    const belongsHere = ({ createdAt }: Vehicle) =>
-      (page === 1 || createdAt < newest) && (page * VEHICLES_PER_PAGE >= total || createdAt > oldest);
-    const gone = [...this.vehicles.values()].filter(
-      (known) =>
-        whole && belongsHere(known) && !listed.has(known.id) && !this.writtenSince(known.id, writesAtStart),
-    );
-    return this.forget(gone.map(({ id }) => id));
+  mergeRows(rows: Vehicle[], deletedIds: string[]) {
+    for (const row of rows) this.mergeRow(row);
+    return this.forget(deletedIds);
   }
 
   private mergeRow(row: Vehicle) {

@@ -19,6 +19,7 @@ import { useUploads } from '@/context/UploadsContext';
 import { useAction } from '@/hooks/useAction';
 import { useInventoryRows } from '@/hooks/useInventoryRows';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useListPlace } from '@/hooks/useListPlace';
 import type { LotVehicle } from '@/sync/lot';
 import { labelledOptions } from '@/utils/options';
 import { messageOf } from '@/utils/text';
@@ -41,11 +42,15 @@ export function Inventory({ navigation }: ScreenProps<'Inventory'>) {
   const bottom = useSafeAreaInsets().bottom + space.card;
 
   const list = useRef<FlashListRef<LotVehicle>>(null);
+  const markPlace = useListPlace(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, status]);
 
   const open = useCallback(
-    (vehicleId: string) => navigation.navigate('Vehicle', { vehicleId, screen: 'Exterior' }),
-    [navigation],
+    (vehicleId: string) => {
+      markPlace();
+      navigation.navigate('Vehicle', { vehicleId, screen: 'Exterior' });
+    },
+    [navigation, markPlace],
   );
   const renderRow = useCallback(
     ({ item }: { item: LotVehicle }) => (

@@ -40,9 +40,11 @@ export function Split({ lead, children }: { lead: ReactNode; children: ReactNode
   const wide = useIsWide();
   return (
     <Column gap={wide ? 'page' : 'block'} style={wide && styles.split}>
-      <Column gap="gutter" style={wide && styles.lead}>
-        {lead}
-      </Column>
+      {lead ? (
+        <Column gap="gutter" style={wide && styles.lead}>
+          {lead}
+        </Column>
+      ) : null}
       <Column gap="block" grow={wide}>
         {children}
       </Column>

@@ -12,6 +12,8 @@ type ScreenProps = {
   /** Defaults to a back arrow. */
   left?: ReactNode;
   right?: ReactNode;
+  /** Stays above the content while that scrolls. */
+  lead?: ReactNode;
   /** Pinned under the content, above the keyboard. */
   footer?: ReactNode;
   /** `form` (the default) and `wide` scroll. With `fill`, the children lay themselves out. */
@@ -20,13 +22,14 @@ type ScreenProps = {
 };
 
 /** The scaffold of every screen but the camera: header, offline banner, content and footer. */
-export function Screen({ title, left, right, footer, layout = 'form', children }: ScreenProps) {
+export function Screen({ title, left, right, lead, footer, layout = 'form', children }: ScreenProps) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const back = <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <TopBar title={title} left={left === undefined ? back : left} right={right} />
+      {lead ? <View style={styles.lead}>{lead}</View> : null}
       {layout === 'fill' ? (
         children
       ) : (
@@ -66,6 +69,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   page: { flexGrow: 1, gap: space.block },
   narrow: { width: '100%', maxWidth: widths.form, alignSelf: 'center' },
+  lead: { padding: space.gutter, paddingBottom: 0, borderBottomWidth: 1, borderColor: colors.rule },
   footer: { paddingTop: space.gutter, borderTopWidth: 1, borderColor: colors.rule },
   footerContent: { paddingHorizontal: space.gutter, gap: space.row },
 });

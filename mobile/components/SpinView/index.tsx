@@ -17,6 +17,8 @@ type SpinViewProps = Turntable & {
   caption?: string;
   /** How many frames either side stay in memory. Defaults to all. */
   reach?: number;
+  /** Of the window's height. */
+  maxShare?: number;
   onTurn: (index: number) => void;
   /** In fractions of the picture. */
   onTap?: (point: Point) => void;
@@ -30,6 +32,7 @@ export function SpinView({
   index,
   caption,
   reach = Infinity,
+  maxShare,
   onTurn,
   onTap,
   children,
@@ -47,7 +50,7 @@ export function SpinView({
 
   return (
     <View>
-      <Stage aspect={aspect}>
+      <Stage aspect={aspect} maxShare={maxShare}>
         {(size) => (
           <>
             <DragArea

@@ -4,14 +4,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius } from '@/constants/theme';
 import { useSize } from '@/hooks/useSize';
 
-const MAX_WINDOW_SHARE = 0.58;
-
-type StageProps = { aspect: number; children: (size: Size) => ReactNode };
+type StageProps = {
+  aspect: number;
+  /** Of the window's height. Defaults to 0.58. */
+  maxShare?: number;
+  children: (size: Size) => ReactNode;
+};
 
 /** A picture's frame: as wide as its column, unless that would push the controls off the screen. */
-export function Stage({ aspect, children }: StageProps) {
+export function Stage({ aspect, maxShare = 0.58, children }: StageProps) {
   const [size, onLayout] = useSize();
-  const maxWidth = useWindowDimensions().height * MAX_WINDOW_SHARE * aspect;
+  const maxWidth = useWindowDimensions().height * maxShare * aspect;
   return (
     <View style={[styles.frame, { maxWidth }]}>
       <View style={{ aspectRatio: aspect }} onLayout={onLayout}>

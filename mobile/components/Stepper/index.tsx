@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
@@ -6,19 +6,27 @@ import type { ColorRole } from '@/constants/theme';
 
 type StepperProps = {
   label: string;
+  detail?: string;
   /** Defaults to strong. */
   tone?: ColorRole;
   onStep: (by: 1 | -1) => void;
 };
 
 /** One angle at a time, for when a drag is too coarse or not possible. */
-export function Stepper({ label, tone = 'strong', onStep }: StepperProps) {
+export function Stepper({ label, detail, tone = 'strong', onStep }: StepperProps) {
   return (
     <Row style={styles.row}>
       <IconButton icon="chevron-left" label="Previous angle" tone={tone} onPress={() => onStep(-1)} />
-      <AppText size="small" weight="medium" tone={tone} centered style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.text}>
+        <AppText size="small" weight="medium" tone={tone} centered>
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText size="caption" tone={tone} centered>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
       <IconButton icon="chevron-right" label="Next angle" tone={tone} onPress={() => onStep(1)} />
     </Row>
   );
@@ -26,5 +34,5 @@ export function Stepper({ label, tone = 'strong', onStep }: StepperProps) {
 
 const styles = StyleSheet.create({
   row: { width: 280, maxWidth: '100%', alignSelf: 'center' },
-  label: { flex: 1, fontVariant: ['tabular-nums'] },
+  text: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
 import { Picture } from '@/components/Picture';
 import { colors } from '@/constants/theme';
 import type { PictureSource } from '@/utils/frames';
@@ -16,6 +17,7 @@ export function Thumbnail({ width, photoKey, url, fit, children }: ThumbnailProp
   const id = photoKey ?? url;
   return (
     <View style={[styles.box, { width }]}>
+      {id ? <Icon name="image" size={20} tone="border" /> : children}
       {id ? (
         <Picture
           photoKey={photoKey}
@@ -24,9 +26,7 @@ export function Thumbnail({ width, photoKey, url, fit, children }: ThumbnailProp
           contentFit={fit}
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        children
-      )}
+      ) : null}
     </View>
   );
 }

@@ -29,6 +29,7 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, hold, onOpen }: 
           <CarOutline look="faint" />
         </Thumbnail>
       }
+      actions={null}
       onPress={() => onOpen(vehicle.id)}
     >
       <Row wrap gap="hair">

@@ -60,46 +60,60 @@ export function ShutterButton({ session }: ControlProps) {
   );
 }
 
-/** Switches between the automatic and manual shutter, and in manual mode chooses the angle. */
-export function Mode({ session }: ControlProps) {
+export function ModeSwitch({ session }: ControlProps) {
   const { remember } = usePreferences();
+  const manual = useCaptured(session, isManual);
+  const missing = useCaptured(session, ({ compass }) => compass === 'missing');
+  function toggle() {
+    session.setAutomatic(manual);
+    remember({ automaticShutter: manual });
+  }
+  if (missing) return null;
+  return (
+    <Touchable
+      role="switch"
+      aria-label="Automatic shutter"
+      aria-checked={!manual}
+      style={styles.mode}
+      onPress={toggle}
+    >
+      <Icon name={manual ? 'toggle-left' : 'toggle-right'} tone={manual ? 'border' : 'captured'} />
+      <AppText
+        size="small"
+        weight="semibold"
+        tone={manual ? 'border' : 'captured'}
+        maxFontSizeMultiplier={1.3}
+      >
+        Auto
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Chooses the marker that the manual shutter shoots. */
+export function ManualAngle({ session }: ControlProps) {
   const manual = useCaptured(session, isManual);
   const missing = useCaptured(session, ({ compass }) => compass === 'missing');
   const angle = useCaptured(session, ({ target, taken }) =>
     target === null ? 'Retake an angle' : `Angle ${target + 1} of ${taken.length}`,
   );
-  function toggle() {
-    session.setAutomatic(manual);
-    remember({ automaticShutter: manual });
-  }
+  if (!manual) return null;
   return (
-    <>
-      <Touchable
-        role="switch"
-        aria-label="Automatic shutter"
-        aria-checked={!manual}
-        disabled={missing}
-        style={[styles.pill, styles.mode]}
-        onPress={toggle}
-      >
-        <Icon name={manual ? 'toggle-left' : 'toggle-right'} tone={manual ? 'border' : 'captured'} />
-        <AppText size="small" weight="semibold" tone="inverse" maxFontSizeMultiplier={1.3}>
-          {missing ? 'No compass: manual shutter' : manual ? 'Manual shutter' : 'Automatic shutter'}
-        </AppText>
-      </Touchable>
-      {manual && (
-        <View style={styles.pill}>
-          <Stepper label={angle} tone="inverse" onStep={(by) => session.step(by)} />
-        </View>
-      )}
-    </>
+    <View style={styles.pill}>
+      <Stepper
+        label={angle}
+        detail={missing ? 'No compass: manual shutter' : 'Manual shutter'}
+        tone="inverse"
+        onStep={(by) => session.step(by)}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   pill: { borderRadius: 22, backgroundColor: colors.scrim },
   prompt: { flexShrink: 1, paddingHorizontal: space.card, paddingVertical: space.gutter },
-  mode: { flexDirection: 'row', alignItems: 'center', gap: space.row, paddingHorizontal: space.card },
+  mode: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.row },
   shutter: {
     width: SHUTTER_PT,
     height: SHUTTER_PT,

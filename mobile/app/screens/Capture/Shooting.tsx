@@ -13,7 +13,7 @@ import type { Lens } from '@/device/types';
 import { useSize } from '@/hooks/useSize';
 import type { LotVehicle } from '@/sync/lot';
 import { fitInside, isWhole } from '@/utils/frames';
-import { Mode, Progress, Prompt, ShutterButton } from './Controls';
+import { ManualAngle, ModeSwitch, Progress, Prompt, ShutterButton } from './Controls';
 import { Guides } from './Guides';
 import { useCaptured, useCaptureSession } from './useCapture';
 
@@ -65,8 +65,8 @@ export function Shooting({ vehicle, kind, retake, onFiled, onBroken, onClose, on
         </Row>
         <IconButton icon="x" label="Close camera" tone="inverse" style={styles.close} onPress={onClose} />
         {retake === undefined && (
-          <Row wrap style={styles.bottom}>
-            <Mode session={session} />
+          <Row style={styles.bottom}>
+            <ManualAngle session={session} />
           </Row>
         )}
       </View>
@@ -74,6 +74,7 @@ export function Shooting({ vehicle, kind, retake, onFiled, onBroken, onClose, on
         <Progress session={session} />
         <ShutterButton session={session} />
         <View style={styles.done}>
+          {retake === undefined && <ModeSwitch session={session} />}
           <Button
             label="Done"
             disabled={!settled || !isWhole(vehicle, kind)}
@@ -108,6 +109,6 @@ const styles = StyleSheet.create({
     padding: space.gutter,
     backgroundColor: colors.strong,
   },
-  done: { width: 104, height: 104, flexShrink: 1, justifyContent: 'center' },
+  done: { width: 104, height: 104, flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.hair },
   waiting: { opacity: 0.35 },
 });

@@ -1,5 +1,6 @@
 import { heroIndex, NEXT_STEP, type Spin, type SpinSettings } from '@lotlap/domain';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
 import { CropBox } from '@/components/CropBox';
 import { SwitchRow } from '@/components/Form/SwitchRow';
@@ -50,6 +51,8 @@ function Editor({ vehicle, navigation }: VehicleScreenProps<'SpinEditor'>) {
   const allowLeaving = useLeaveGuard(JSON.stringify(settings) !== JSON.stringify(opening));
   const unfinished = vehicle.status === 'draft';
   const { crop } = settings;
+  const { width, height } = useWindowDimensions();
+  const upright = height > width;
 
   const save = useAction(async () => {
     await edits.saveSpin(vehicle.id, settings);
@@ -63,17 +66,14 @@ function Editor({ vehicle, navigation }: VehicleScreenProps<'SpinEditor'>) {
       <Button label="Save" disabled={unfinished} busy={save.busy} onPress={() => save.run()} />
     </>
   );
+  const preview = (
+    <SpinView {...turntable} index={index} maxShare={upright ? 0.36 : undefined} onTurn={setIndex}>
+      {(size) => crop && <CropBox crop={crop} size={size} onChange={(next) => change({ crop: next })} />}
+    </SpinView>
+  );
   return (
-    <Screen title="Spin editor" layout="wide" footer={footer}>
-      <Split
-        lead={
-          <SpinView {...turntable} index={index} onTurn={setIndex}>
-            {(size) =>
-              crop && <CropBox crop={crop} size={size} onChange={(next) => change({ crop: next })} />
-            }
-          </SpinView>
-        }
-      >
+    <Screen title="Spin editor" layout="wide" lead={upright && preview} footer={footer}>
+      <Split lead={!upright && preview}>
         <Section title="Background">
           <BackgroundPicker
             backgrounds={backgrounds.data ?? []}
