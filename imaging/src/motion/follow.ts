@@ -18,19 +18,19 @@ const STEPS_ASKED = [-3, -2, -1, 0, 1, 2];
  * A spot is out of sight once a place this far under it lies behind this much of the car, which happens a little
  * before its panel is edge-on. Car lengths.
  */
-const UNDER = 0.02;
-const BEHIND = 0.07;
+const UNDER = 0.012;
+const BEHIND = 0.045;
 
 /** A tap that just misses the car is tried again, this much nearer its middle and on a hull this much looser. */
 const NUDGES = [0, 0.04, 0.08, 0.16];
 const MIDDLE: Place = { x: 0, y: 0.13, z: 0 };
 
-/** Moves a place a little towards the car's spine. */
+/** Moves a place a little towards the car's middle, on the level: into a door, but only along a roof. */
 function sunk(from: Place): Place {
-  const spine = { ...MIDDLE, x: clamp(from.x, -0.3, 0.3) };
+  const spine = { x: clamp(from.x, -0.3, 0.3), y: from.y, z: 0 };
   return placeAlong(
-    { from, x: spine.x - from.x, y: spine.y - from.y, z: -from.z },
-    UNDER / lengthBetween(from, spine),
+    { from, x: spine.x - from.x, y: 0, z: -from.z },
+    UNDER / Math.max(UNDER, lengthBetween(from, spine)),
   );
 }
 
@@ -84,14 +84,11 @@ export function follow(motion: Buffer, anchors: Sighting[]): Sighting[][] {
     if (!touched) return [anchor];
     const place = placeOf(anchor, touched.length);
 
-    // A roof or hood is seen at a slant from every side.
-    const limit = Math.max(BEHIND, 1.3 * carBefore(touched.under, lensOf(frameIndex)));
-
     const walk = (way: number) => {
       const trail: Sighting[] = [];
       for (let index = frameIndex + way; trail.length < steps.length / 3; index += way) {
         const point = lensOf(index).pointOf(place);
-        if (!isInside(point) || carBefore(touched.under, lensOf(index)) > limit) break;
+        if (!isInside(point) || carBefore(touched.under, lensOf(index)) > BEHIND) break;
         trail.push({ frameIndex: wrap(index, steps.length), ...point });
       }
       return trail;

@@ -1,7 +1,7 @@
 import { clamp, type Point, type Rect, type Size } from '@lotlap/domain/geometry';
+import { type Plane, samplePlane } from '../raster/picture.ts';
 
-/** One number for each cell, row by row. */
-export type Grid = Size & { data: Float32Array };
+export type Grid = Plane<Float32Array>;
 
 /** A block of cells, up to but not including `right` and `bottom`. */
 export type Window = { left: number; top: number; right: number; bottom: number };
@@ -24,20 +24,12 @@ export function makeGrid(
   return { width, height, data };
 }
 
-/** Interpolates between cells, whose centres are at whole numbers. Beyond the edge it repeats the edge. */
-export function sample({ data, width, height }: Grid, x: number, y: number) {
-  const left = clamp(x, 0, width - 1.001);
-  const top = clamp(y, 0, height - 1.001);
-  const at = (top | 0) * width + (left | 0);
-  const across = left - (left | 0);
-  const upper = data[at]! + (data[at + 1]! - data[at]!) * across;
-  const lower = data[at + width]! + (data[at + width + 1]! - data[at + width]!) * across;
-  return upper + (lower - upper) * (top - (top | 0));
-}
+/** Interpolates between cells, whose centres are here at whole numbers. */
+export const sample = (grid: Grid, x: number, y: number) => samplePlane(grid, x + 0.5, y + 0.5);
 
 /** The same, at fractions of the grid's sides. */
 export const valueAt = (grid: Grid, x: number, y: number) =>
-  sample(grid, x * grid.width - 0.5, y * grid.height - 0.5);
+  samplePlane(grid, x * grid.width, y * grid.height);
 
 export const centreOf = ({ width, height }: Size, x: number, y: number): Point => ({
   x: (x + 0.5) / width,

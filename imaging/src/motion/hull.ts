@@ -9,7 +9,10 @@ const STRIDE = 0.024;
 const HALVINGS = 3;
 
 /** The share of the masks that may disagree about a place, since neither they nor the cameras are exact. */
-const DISSENT = 0.04;
+const DISSENT = 0.03;
+
+/** A hood or roof is cut down by whichever of many cameras errs lowest, so it is raised by this much. */
+const LIFT = 0.004;
 
 /** The visual hull: whatever lies inside the car's mask from every side. */
 export class Hull {
@@ -38,7 +41,8 @@ export class Hull {
     return null;
   }
 
-  private holds(place: Place, dissent: number) {
+  private holds({ x, y, z }: Place, dissent: number) {
+    const place = { x, y: y - LIFT, z };
     const { masks, lenses } = this;
     let allowed = dissent * masks.length;
     for (let asked = 0; asked < masks.length; asked++) {

@@ -1,4 +1,5 @@
 import { clamp, type Point, type Rect } from '@lotlap/domain/geometry';
+import { boundsOf } from '../raster/paths.ts';
 import type { Grid } from './grid.ts';
 
 /** In fractions of the picture. */
@@ -24,9 +25,12 @@ export function outlineOf(mask: Grid): Point[] {
 
 /** The part of the picture that the car takes up in any of these masks, and a margin. */
 export function around(masks: Grid[]): Rect {
-  const outline = masks.flatMap(outlineOf);
-  const xs = outline.map(({ x }) => x);
-  const ys = outline.map(({ y }) => (y * masks[0]!.width) / masks[0]!.height);
-  const [x, y] = [Math.min(...xs) - MARGIN, Math.min(...ys) - MARGIN];
-  return { x, y, width: Math.max(...xs) + MARGIN - x, height: Math.max(...ys) + MARGIN - y };
+  const { x, y, width, height } = boundsOf(masks.flatMap(outlineOf));
+  const aspect = masks[0]!.width / masks[0]!.height;
+  return {
+    x: x - MARGIN,
+    y: y * aspect - MARGIN,
+    width: width + 2 * MARGIN,
+    height: height * aspect + 2 * MARGIN,
+  };
 }

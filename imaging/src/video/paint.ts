@@ -2,8 +2,9 @@ import { clamp, type Size } from '@lotlap/domain/geometry';
 import sharp from 'sharp';
 import { halved } from '../motion/grid.ts';
 import { unpackStep } from '../motion/record.ts';
+import type { Plane } from '../raster/picture.ts';
 import { CELL, type Recipe, recipeFor } from './recipe.ts';
-import { blankYuv, type Plane, planesOf, toYuv } from './yuv.ts';
+import { blankYuv, planesOf, toYuv } from './yuv.ts';
 
 /** Bilinear, at 256ths of a pixel, giving 256 times the value. */
 function pixelAt(data: Uint8Array, width: number, lastX: number, lastY: number, x: number, y: number) {

@@ -1,6 +1,5 @@
 import type { Size } from '@lotlap/domain/geometry';
-
-export type Plane = Size & { data: Uint8Array };
+import type { Plane } from '../raster/picture.ts';
 
 /** A 4:2:0 picture in memory that threads share: brightness, then two colour planes at half the size. */
 export const blankYuv = ({ width, height }: Size) =>

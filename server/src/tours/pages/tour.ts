@@ -1,9 +1,11 @@
 import {
   formatMileage,
+  HERO_HEADING_DEG,
   heroIndex,
   Html,
   type Manifest,
   markup,
+  nearestIndex,
   type VehicleFacts,
   vehicleTitle,
 } from '@lotlap/domain';
@@ -17,11 +19,19 @@ const summaryOf = (vehicle: VehicleFacts) =>
 /** Without a `<`, no text in the manifest can end the script element that holds it. */
 const inlined = (manifest: Manifest) => new Html(JSON.stringify(manifest).replaceAll('<', '\\u003c'));
 
+/** With the first picture these make a coarse turn, so the car can be dragged as soon as the script arrives. */
+function quarterTurns({ frames }: Manifest['spin']) {
+  return [90, 180, 270].map((turnDeg) => {
+    const { smallUrl } = frames[nearestIndex(HERO_HEADING_DEG + turnDeg, frames.length)]!;
+    return markup`<link rel="preload" as="fetch" crossorigin href="${smallUrl}">`;
+  });
+}
+
 /** The title, link previews and oEmbed discovery. */
 export function tourHead({ url, vehicle, dealership, spin }: Manifest, publicUrl: string) {
   const title = vehicleTitle(vehicle);
   const description = [summaryOf(vehicle), `360° tour from ${dealership.name}`].filter(Boolean).join('. ');
-  return markup`
+  return markup`${quarterTurns(spin)}
 <title>${title} · ${dealership.name}</title>
 <meta name="description" content="${description}">
 <meta property="og:type" content="website">
