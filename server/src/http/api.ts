@@ -4,7 +4,7 @@ import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import { parseOrRefuse, Refusal } from '@lotlap/domain';
 import { sql } from 'drizzle-orm';
-import fastify, { type FastifyBaseLogger } from 'fastify';
+import fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { apiKeyRoutes } from '../api-keys/routes.ts';
@@ -80,7 +80,7 @@ export async function buildApi(services: Services) {
   const { db, storage, settings, log } = services;
   const app: App = fastify({
     loggerInstance: log as FastifyBaseLogger,
-    disableRequestLogging: settings.LOG_LEVEL !== 'debug',
+    logController: new LogController({ disableRequestLogging: settings.LOG_LEVEL !== 'debug' }),
     genReqId: () => randomUUID(),
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: MAX_JSON_BYTES,
