@@ -1,20 +1,21 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useCallback, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 
 /**
- * In a browser a covered list measures its rows as empty, and so loses its place. Call the returned function
+ * In a browser a covered list measures its rows as empty, and so loses its place. Call `markPlace`
  * before leaving, and the list is put back on return.
  */
-export function useListPlace<Item>(list: RefObject<FlashListRef<Item> | null>) {
+export function useListPlace<Item>() {
+  const list = useRef<FlashListRef<Item>>(null);
   const place = useRef<{ index: number; viewOffset: number } | null>(null);
   useFocusEffect(
     useCallback(() => {
       if (place.current) void list.current?.scrollToIndex({ ...place.current, animated: false });
       place.current = null;
-    }, [list]),
+    }, []),
   );
-  return useCallback(() => {
+  const markPlace = useCallback(() => {
     const rows = list.current;
     const index = rows?.getFirstVisibleIndex() ?? 0;
     const top = rows?.getLayout(index)?.y;
@@ -23,5 +24,6 @@ export function useListPlace<Item>(list: RefObject<FlashListRef<Item> | null>) {
         index,
         viewOffset: rows.getAbsoluteLastScrollOffset() - rows.getFirstItemOffset() - top,
       };
-  }, [list]);
+  }, []);
+  return [list, markPlace] as const;
 }

@@ -61,10 +61,8 @@ test('a hotspot is added by a tap, moved by a drag, and stays on its spot throug
     phone.page.waitForResponse((reply) => reply.request().postData()?.includes(backdrop.id)),
     phone.radio(backdrop.name).click(),
   ]);
-  await phone.page
-    .locator(`img[src="${(await preview.json()).frames[32].smallUrl}"]`)
-    .first()
-    .waitFor();
+  const drawn = phone.page.locator(`img[src="${(await preview.json()).frames[32].smallUrl}"]`).first();
+  await until(() => drawn.evaluate((image) => image.naturalWidth), 60_000);
   await phone.toggle(/^Crop/).click();
   await phone.drag(phone.picture('Top right corner'), -100, 30);
   await phone.button('Save').click();

@@ -1,6 +1,6 @@
 import type { VehicleStatus } from '@lotlap/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
@@ -41,9 +41,8 @@ export function Inventory({ navigation }: ScreenProps<'Inventory'>) {
   const columns = useIsWide() ? 2 : 1;
   const bottom = useSafeAreaInsets().bottom + space.card;
 
-  const list = useRef<FlashListRef<LotVehicle>>(null);
-  const markPlace = useListPlace(list);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, status]);
+  const [list, markPlace] = useListPlace<LotVehicle>();
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [list, search, status]);
 
   const open = useCallback(
     (vehicleId: string) => {

@@ -19,7 +19,7 @@ const serverIsBusy = ({ status, panorama, frames, unsent, detailed }: LotVehicle
 
 type VehicleGateProps = { vehicleId: string; children: (vehicle: LotVehicle) => ReactNode };
 
-/** Keeps a vehicle fresh for the screen that shows it, and stands in front while there is none. */
+/** Keeps a vehicle fresh for the screen that shows it, and says why when there is none. */
 function VehicleGate({ vehicleId, children }: VehicleGateProps) {
   const navigation = useNavigation();
   const { lot } = useInventory();

@@ -1,6 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useInventory } from '@/context/InventoryContext';
+import { useOnline } from '@/context/ServicesContext';
 import type { PictureSource } from '@/utils/frames';
 
 type PictureProps = PictureSource & Omit<ImageProps, 'source'>;
@@ -13,5 +14,17 @@ export function Picture({ photoKey, url, ...rest }: PictureProps) {
     if (photoKey) void library.preview(photoKey);
   }, [library, photoKey]);
   const uri = local === undefined ? null : (local ?? url);
-  return <Image source={uri ? { uri } : null} accessibilityLabel="" draggable={false} {...rest} />;
+  // One that failed is fetched again when the connection comes back.
+  const [failed, setFailed] = useState(false);
+  const online = useOnline();
+  return (
+    <Image
+      key={String(failed && online)}
+      onError={() => setFailed(true)}
+      source={uri ? { uri } : null}
+      accessibilityLabel=""
+      draggable={false}
+      {...rest}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Picture } from '@/components/Picture';
 import { Helper } from '@/components/Section';
 import { colors, space } from '@/constants/theme';
+import { PROBE_INTERVAL_MS } from '@/constants/timing';
 import { useInventory } from '@/context/InventoryContext';
 import type { PictureSource, Turntable } from '@/utils/frames';
 
@@ -38,11 +39,22 @@ type FrameStackProps = { pictures: Turntable['pictures']; index: number; reach: 
 
 /**
  * Every loaded frame stays mounted and only opacity changes, so a drag never waits for a decode. Until a
- * frame has loaded, the nearest one that has stands in for it.
+ * frame has loaded, the nearest loaded one shows.
  */
 export function FrameStack({ pictures, index, reach }: FrameStackProps) {
   const [loaded, setLoaded] = useState<Record<string, boolean | undefined>>({});
-  const onOutcome = useCallback((id: string, ok?: boolean) => setLoaded((all) => ({ ...all, [id]: ok })), []);
+  const onOutcome = useCallback(
+    (id: string, ok?: boolean) => setLoaded((all) => (all[id] === false ? all : { ...all, [id]: ok })),
+    [],
+  );
+  const someFailed = Object.values(loaded).includes(false);
+  useEffect(() => {
+    if (!someFailed) return;
+    const forgetFailures = () =>
+      setLoaded((all) => Object.fromEntries(Object.entries(all).filter(([, ok]) => ok)));
+    const timer = setTimeout(forgetFailures, PROBE_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [someFailed]);
 
   const distance = (at: number) =>
     Math.min(wrap(at - index, pictures.length), wrap(index - at, pictures.length));
@@ -59,7 +71,7 @@ export function FrameStack({ pictures, index, reach }: FrameStackProps) {
   const [last, setLast] = useState(nearest);
   if (nearest && nearest.id !== last?.id) setLast(nearest);
   const shown = nearest ?? (loading.length > 0 ? last : undefined);
-  const mounted = layers.filter((layer) => loaded[layer.id] !== undefined || loading.includes(layer));
+  const mounted = layers.filter((layer) => loaded[layer.id] || loading.includes(layer));
   if (shown && !mounted.some(({ id }) => id === shown.id)) mounted.push(shown);
 
   return (

@@ -18,11 +18,11 @@ export function Stepper({ label, detail, tone = 'strong', onStep }: StepperProps
     <Row style={styles.row}>
       <IconButton icon="chevron-left" label="Previous angle" tone={tone} onPress={() => onStep(-1)} />
       <View style={styles.text}>
-        <AppText size="small" weight="medium" tone={tone} centered>
+        <AppText size="small" weight="medium" tone={tone} maxFontSizeMultiplier={1.3} centered>
           {label}
         </AppText>
         {detail ? (
-          <AppText size="caption" tone={tone} centered>
+          <AppText size="caption" tone={tone} maxFontSizeMultiplier={1.3} centered>
             {detail}
           </AppText>
         ) : null}

@@ -33,7 +33,13 @@ export function BackgroundPicker({ backgrounds, original, value, onChange }: Bac
             <CarOutline look="faint" />
           </Thumbnail>
         </View>
-        <AppText size="caption" weight={chosen ? 'bold' : 'medium'} centered numberOfLines={2}>
+        <AppText
+          size="caption"
+          weight={chosen ? 'bold' : 'medium'}
+          centered
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.15}
+        >
           {name}
         </AppText>
       </Touchable>

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { colors, fonts, space, textSizes } from '@/constants/theme';
+import { useSize } from '@/hooks/useSize';
 import { FieldFrame } from '../FieldFrame';
+
+const USUAL_LABEL_PT = 23;
 
 type TextFieldProps<Values extends FieldValues, Output> = TextInputProps & {
   control: Control<Values, unknown, Output>;
@@ -27,7 +30,7 @@ export function TextField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
   const [focused, setFocused] = useState(false);
-  const labelHeight = 15 * Math.min(useWindowDimensions().fontScale, 2);
+  const [labelSize, onLabelLayout] = useSize();
   return (
     <FieldFrame focused={focused} error={error?.message} helper={helper}>
       <TextInput
@@ -37,7 +40,12 @@ export function TextField<Values extends FieldValues, Output>({
         value={String(value ?? '')}
         placeholderTextColor={colors.hint}
         maxFontSizeMultiplier={2}
-        style={[styles.input, { paddingTop: 10 + labelHeight }, rest.multiline && styles.lines, style]}
+        style={[
+          styles.input,
+          { paddingTop: (labelSize.height || USUAL_LABEL_PT) + 2 },
+          rest.multiline && styles.lines,
+          style,
+        ]}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => {
@@ -53,6 +61,7 @@ export function TextField<Values extends FieldValues, Output>({
         tone={error ? 'error' : 'muted'}
         numberOfLines={1}
         style={styles.label}
+        onLayout={onLabelLayout}
       >
         {label}
       </AppText>
