@@ -26,7 +26,7 @@ const server = await useServer();
 let tourUrl, manifest;
 
 beforeAll(async () => {
-  const { api, addSampleVehicle } = await server.addDealer();
+  const { api, call, addSampleVehicle } = await server.addDealer();
   const { id } = await addSampleVehicle('ready', { trim: `"><i>GT`, mileage: 12400 });
   const on = ({ frameIndex, point }) => ({
     target: 'exterior',
@@ -51,7 +51,7 @@ beforeAll(async () => {
     title: MARKUP,
     note: MARKUP,
   });
-  ({ tourUrl } = await api.vehicles.publish(id));
+  ({ tourUrl } = (await call('POST', `/vehicles/${id}/publish`)).body);
   manifest = await (await fetch(`${tourUrl}/manifest.json`)).json();
 });
 

@@ -2,7 +2,7 @@ import { wrap } from '@lotlap/domain/angles';
 import { clamp, isInside } from '@lotlap/domain/geometry';
 import { valueAt } from './grid.ts';
 import { Hull } from './hull.ts';
-import { type Match, readMotion, unpackStep } from './record.ts';
+import { type Match, readMotion, unpackMatch } from './record.ts';
 import type { Sighting } from './tracks.ts';
 import { lengthBetween, type Lens, type Place, placeAlong } from './viewpoint.ts';
 
@@ -44,10 +44,10 @@ function support(place: Place, { car, agreement }: Match, from: Lens, to: Lens) 
 
 /** Finds each tap's place on the car, and looks at that place from every frame. */
 export function follow(motion: Buffer, anchors: Sighting[]): Sighting[][] {
-  const { viewpoints, steps: packed } = readMotion(motion);
-  const steps = packed.map(unpackStep);
+  const { viewpoints, matches } = readMotion(motion);
+  const steps = matches.map(unpackMatch);
   const hull = new Hull(
-    steps.map(({ masks }) => masks[0]),
+    steps.map(({ mask }) => mask),
     viewpoints,
   );
   const lensOf = (index: number) => hull.lenses[wrap(index, steps.length)]!;

@@ -1,13 +1,13 @@
-import type { Rect } from '@lotlap/domain/geometry';
 import { adjustViewpoints } from './adjust.ts';
 import { agreementOf } from './agreement.ts';
 import { correctCells, correctTrend } from './correct.ts';
-import { valueAt } from './grid.ts';
+import type { Flow } from './flow.ts';
+import { type Grid, valueAt } from './grid.ts';
 import { flowOfSurface, levelGround } from './guess.ts';
 import { Hull } from './hull.ts';
 import { carLooks, sceneryLooks, type Thumbnail } from './looks.ts';
 import { around } from './outline.ts';
-import { type Match, packStep } from './record.ts';
+import { packMatch, unpackMatch } from './record.ts';
 import { fitViewpoints } from './rig.ts';
 import { findTracks } from './tracks.ts';
 import type { Viewpoint } from './viewpoint.ts';
@@ -58,14 +58,14 @@ export function estimateViewpoints(lap: Thumbnail[], turn: 1 | -1) {
   return { viewpoints, score };
 }
 
-export function matchRoughly(lap: Thumbnail[], estimates: Viewpoint[], index: number): Match {
-  const { guess, within, coarse, middle } = guessCar(lap, estimates, index, ROUGH_DISSENT);
+export function matchRoughly(lap: Thumbnail[], estimates: Viewpoint[], index: number): Buffer {
+  const { guess, masks, within, coarse, middle } = guessCar(lap, estimates, index, ROUGH_DISSENT);
   const car = correctCells([middle], correctTrend(coarse, guess, within, WIDELY), within, ACROSS);
-  return { car, agreement: agreementOf(middle, car) };
+  return packMatch({ mask: masks[0], car, agreement: agreementOf(middle, car) });
 }
 
-export const settleViewpoints = (lap: Thumbnail[], estimates: Viewpoint[], matches: Match[]) =>
-  adjustViewpoints(estimates, findTracks(lap, matches));
+export const settleViewpoints = (lap: Thumbnail[], estimates: Viewpoint[], matches: Buffer[]) =>
+  adjustViewpoints(estimates, findTracks(lap, matches.map(unpackMatch)));
 
 /** A backdrop is the same in both frames, except for the car's shadow. */
 function hasBackdrop([first, second]: [Thumbnail, Thumbnail]) {
@@ -84,9 +84,13 @@ function sceneryFlow(frames: [Thumbnail, Thumbnail], viewpoints: [Viewpoint, Vie
   return correctCells(finer, correctTrend(coarse, guess, WHOLE_PICTURE, WIDELY), WHOLE_PICTURE, CLOSELY);
 }
 
-export function measureStep(lap: Thumbnail[], viewpoints: Viewpoint[], index: number): Buffer {
+/** The car and what lies behind it move apart, so each has its own flow. A backdrop has none. */
+export type Step = { car: Flow; scenery: Flow | null; masks: [Grid, Grid] };
+
+/** The flow in the detail that in-betweens need. */
+export function measureStep(lap: Thumbnail[], viewpoints: Viewpoint[], index: number): Step {
   const { guess, masks, within, coarse, middle, fine } = guessCar(lap, viewpoints, index);
   const car = correctCells([middle, fine], correctTrend(coarse, guess, within, CLOSELY), within, ACROSS);
   const scenery = sceneryFlow(stepOf(lap, index), stepOf(viewpoints, index));
-  return packStep({ car, agreement: agreementOf(middle, car), scenery, masks });
+  return { car, scenery, masks };
 }

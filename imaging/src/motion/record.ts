@@ -7,14 +7,11 @@ import type { Viewpoint } from './viewpoint.ts';
 
 const FORMAT = 1;
 
-/** The car's flow from one frame to the next, and where the pictures bear it out. */
-export type Match = { car: Flow; agreement: Grid };
+/** A frame's mask, the car's flow from it to the next, and where the pictures bear that flow out. */
+export type Match = { mask: Grid; car: Flow; agreement: Grid };
 
-/** The car and what lies behind it move apart, so each has its own flow. A backdrop has none. */
-export type Step = Match & { scenery: Flow | null; masks: [Grid, Grid] };
-
-/** Steps stay packed until a thread needs one. */
-type Motion = { viewpoints: Viewpoint[]; steps: Buffer[] };
+/** Matches stay packed until a thread needs them. */
+type Motion = { viewpoints: Viewpoint[]; matches: Buffer[] };
 
 export const writeMotion = (motion: Motion) => serialize({ format: FORMAT, ...motion });
 
@@ -24,8 +21,6 @@ export function readMotion(bytes: Buffer): Motion {
     throw new Error(`Motion format ${motion.format} is unknown. Save the spin again`);
   return motion;
 }
-
-const pack = (value: unknown) => deflateSync(serialize(value), { level: 1 });
 
 /** Values are kept to one part in this, as differences from cell to cell, which deflate well. */
 const PARTS = 8192;
@@ -44,10 +39,10 @@ function unpackGrid({ changes, ...size }: PackedGrid): Grid {
   return grid;
 }
 
-export const packStep = ({ car, agreement, scenery, masks }: Step) =>
-  pack([car.x, car.y, agreement, ...masks, ...(scenery ? [scenery.x, scenery.y] : [])].map(packGrid));
+export const packMatch = ({ mask, car, agreement }: Match) =>
+  deflateSync(serialize([mask, car.x, car.y, agreement].map(packGrid)), { level: 1 });
 
-export function unpackStep(bytes: Buffer): Step {
-  const [carX, carY, agreement, first, second, x, y] = deserialize(inflateSync(bytes)).map(unpackGrid);
-  return { car: { x: carX, y: carY }, agreement, masks: [first, second], scenery: x ? { x, y } : null };
+export function unpackMatch(bytes: Buffer): Match {
+  const [mask, x, y, agreement] = deserialize(inflateSync(bytes)).map(unpackGrid);
+  return { mask, car: { x, y }, agreement };
 }

@@ -1,7 +1,7 @@
 import { clamp, type Size } from '@lotlap/domain/geometry';
 import sharp from 'sharp';
 import { halved } from '../motion/grid.ts';
-import { unpackStep } from '../motion/record.ts';
+import { measureStep } from '../motion/measure.ts';
 import type { Plane } from '../raster/picture.ts';
 import { CELL, type Recipe, recipeFor } from './recipe.ts';
 import { blankYuv, planesOf, toYuv } from './yuv.ts';
@@ -106,13 +106,13 @@ export async function decodeFrame(picture: Buffer, size: Size) {
 
 /** The pictures between two frames, at shares of the way from the first to the second. */
 export function inBetweens(
-  packedStep: Buffer,
+  stepOfLap: Parameters<typeof measureStep>,
   first: Uint8Array,
   second: Uint8Array,
   size: Size,
   shares: number[],
 ) {
-  const step = unpackStep(packedStep);
+  const step = measureStep(...stepOfLap);
   // Coarser masks reach a little past the car's edge.
   step.masks = [halved(step.masks[0]), halved(step.masks[1])];
   const [before, after] = [planesOf(first, size), planesOf(second, size)];

@@ -2,7 +2,7 @@ import { clamp, type Size } from '@lotlap/domain/geometry';
 import { flowThrough } from '../motion/flow.ts';
 import { centreOf, type Grid, valueAt, type Window, windowOf } from '../motion/grid.ts';
 import { around } from '../motion/outline.ts';
-import type { Step } from '../motion/record.ts';
+import type { Step } from '../motion/measure.ts';
 
 /** For each cell of an in-between: both layers' flow, the car's cover, and the second frame's share of the scenery. */
 export type Recipe = Size & {

@@ -1,6 +1,6 @@
 import type { Size } from '@lotlap/domain/geometry';
-import type { SpinFrames } from '../motion/index.ts';
 import { readMotion } from '../motion/record.ts';
+import { type SpinFrames, thumbnailsOf } from '../motion/thumbnails.ts';
 import { THREAD_COUNT, threaded } from '../threads/index.ts';
 
 export const TURN_SECONDS = 6;
@@ -10,7 +10,8 @@ const painter = threaded<typeof import('./paint.ts')>(new URL('./paint.ts', impo
 
 /** Evenly spaced 4:2:0 pictures of one turn, from frame 0. Only a few steps are in memory at a time. */
 export async function* picturesOfTurn(spin: SpinFrames, motion: Buffer, size: Size, count: number) {
-  const { steps } = readMotion(motion);
+  const { viewpoints } = readMotion(motion);
+  const lap = await thumbnailsOf(spin);
   const places = Array.from({ length: count }, (_, picture) => (picture * spin.count) / count);
   const decode = async (index: number) =>
     painter.decodeFrame(
@@ -20,11 +21,11 @@ export async function* picturesOfTurn(spin: SpinFrames, motion: Buffer, size: Si
 
   const underway: Promise<Uint8Array[]>[] = [];
   let first = decode(0);
-  for (const [index, step] of steps.entries()) {
+  for (const index of lap.keys()) {
     const second = decode(index + 1);
     const shares = places.filter((place) => Math.floor(place) === index).map((place) => place - index);
     const painting = Promise.all([first, second]).then((frames) =>
-      painter.inBetweens(step, ...frames, size, shares),
+      painter.inBetweens([lap, viewpoints, index], ...frames, size, shares),
     );
     // A failure is thrown when its turn comes, and must not count as unhandled before then.
     painting.catch(() => {});
