@@ -10,16 +10,25 @@ type Options = {
   /** Serves the production web export at /app/. Default false. */
   webApp?: boolean;
   settings?: Variables;
+  /** Fills the database and the media folder before the server first opens them. */
+  restore?(variables: Variables): Promise<void>;
   /** Replaces some of the real services. */
   handIn?(real: Services): Partial<Services>;
 };
 
 /** The real API and worker in this process, on a throw-away database. */
-export async function startServer({ worker = true, webApp = false, settings, handIn }: Options = {}) {
+export async function startServer({
+  worker = true,
+  webApp = false,
+  settings,
+  restore,
+  handIn,
+}: Options = {}) {
   const environment = await createEnvironment({
     WEB_APP_DIR: webApp ? await builtWebApp() : undefined,
     ...settings,
   });
+  await restore?.(environment.variables);
   const real = await openServices(readSettings(environment.variables));
   const services = { ...real, ...handIn?.(real) };
   const url = services.settings.PUBLIC_URL;
