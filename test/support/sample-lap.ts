@@ -3,8 +3,11 @@ import { join } from 'node:path';
 import { unpackModels } from '@lotlap/dev/models/unpack';
 import { sampleLap } from '@lotlap/dev/sample/index';
 import { analyseFrame, type FrameFacts } from '@lotlap/imaging/cutout';
+import { measureMotion } from '@lotlap/imaging/motion';
 import { composeSpin } from '@lotlap/imaging/spin';
 import { FILES } from '../../server/src/media/files.ts';
+import { framesIn } from '../../server/src/spins/finished.ts';
+import { openFolderStorage } from '../../server/src/storage/folder.ts';
 import { prepared } from './prepared.ts';
 
 const SOURCES = ['dev/sample/lap', ...['cutout', 'intake', 'raster'].map((area) => `imaging/src/${area}`)];
@@ -45,4 +48,24 @@ export async function composedSampleSpin() {
     });
     await writeFile(join(out, FILES.spinSize), JSON.stringify(layout));
   });
+}
+
+/** What `measureMotion` makes of that spin. */
+export async function sampleMotion() {
+  const spin = await composedSampleSpin();
+  const folder = await prepared(
+    'motion',
+    [...SOURCES, 'imaging/src/spin', 'imaging/src/motion'],
+    async (out) => {
+      const { width, height } = JSON.parse(await readFile(join(spin, FILES.spinSize), 'utf8'));
+      const frames = framesIn(await openFolderStorage(spin), {
+        bundle: '.',
+        width,
+        height,
+        count: sampleLap.length,
+      });
+      await writeFile(join(out, FILES.motion), await measureMotion(frames));
+    },
+  );
+  return readFile(join(folder, FILES.motion));
 }

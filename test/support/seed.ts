@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { frames, spins } from '../../server/src/db/schema/index.ts';
 import { withBundle } from '../../server/src/media/bundles.ts';
 import { FILES } from '../../server/src/media/files.ts';
-import { analysedSampleLap, composedSampleSpin } from './sample-lap.ts';
+import { analysedSampleLap, composedSampleSpin, sampleMotion } from './sample-lap.ts';
 
 /** Valid fields, with a VIN and stock number of their own. */
 export function newCar(fields: Partial<NewVehicle> = {}): NewVehicle {
@@ -68,6 +68,13 @@ export async function giveSampleLap(
       await db
         .insert(spins)
         .values({ vehicleId, ...settings, composed: 36, picturesBundle: bundle.id, layout });
+    });
+    await withBundle(services, owner, async (bundle) => {
+      await bundle.put(FILES.motion, await sampleMotion());
+      await db.$client.query('update spins set motion_bundle = $1 where vehicle_id = $2', [
+        bundle.id,
+        vehicleId,
+      ]);
     });
   }
   await db.$client.query('update vehicles set status = $1 where id = $2', [status, vehicleId]);

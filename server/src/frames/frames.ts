@@ -45,22 +45,20 @@ export async function fileFrame(tx: Db, vehicle: VehicleRow, upload: FrameUpload
   }
 
   if (current) await tx.delete(frames).where(slot);
-  await tx
-    .insert(frames)
-    .values({
-      vehicleId: vehicle.id,
-      kind,
-      index,
-      id,
-      headingDeg,
-      pitchDeg,
-      rollDeg,
-      capturedAt,
-      hash,
-      width,
-      height,
-      photoBundle: bundle,
-    });
+  await tx.insert(frames).values({
+    vehicleId: vehicle.id,
+    kind,
+    index,
+    id,
+    headingDeg,
+    pitchDeg,
+    rollDeg,
+    capturedAt,
+    hash,
+    width,
+    height,
+    photoBundle: bundle,
+  });
   await enqueue(tx, 'analyse_frame', { photoBundle: bundle });
 
   const complete =

@@ -7,6 +7,7 @@ export type Payloads = {
   analyse_frame: { photoBundle: string };
   compose_spin: { vehicleId: string; revision: string };
   measure_motion: { picturesBundle: string };
+  track_hotspots: { vehicleId: string };
   build_panorama: { vehicleId: string; revision: string };
   render_video: { renderId: string };
   render_file: { renderId: string };

@@ -19,6 +19,7 @@ import type { Services } from '../services.ts';
 import { composeSpinJob } from '../spins/compose.job.ts';
 import { measureMotionJob } from '../spins/motion.ts';
 import { prunePublicBundles } from '../tours/publishing.ts';
+import { trackHotspotsJob } from '../tours/tracks.ts';
 import { attempt } from './attempts.ts';
 import { freeAbandonedJobs, openPresence } from './presence.ts';
 import type { Job, JobName, Payloads } from './queue.ts';
@@ -27,6 +28,7 @@ const JOBS: { [Name in JobName]: Job<Name> } = {
   analyse_frame: analyseFrameJob,
   compose_spin: composeSpinJob,
   measure_motion: measureMotionJob,
+  track_hotspots: trackHotspotsJob,
   build_panorama: buildPanoramaJob,
   render_video: renderJob,
   render_file: renderJob,
@@ -38,7 +40,8 @@ const JOBS: { [Name in JobName]: Job<Name> } = {
 const LANES: { jobs: JobName[]; slots: number }[] = [
   { jobs: ['analyse_frame'], slots: Math.min(4, availableParallelism()) },
   { jobs: ['compose_spin', 'build_panorama'], slots: 1 },
-  { jobs: ['measure_motion', 'render_file'], slots: 2 },
+  { jobs: ['measure_motion', 'track_hotspots'], slots: 1 },
+  { jobs: ['render_file'], slots: 2 },
   { jobs: ['render_video'], slots: 1 },
   { jobs: ['deliver'], slots: 12 },
   { jobs: ['pull_feed'], slots: 2 },

@@ -8,13 +8,21 @@ import type { Stores } from '../services.ts';
 import { stillWanted } from '../vehicles/records.ts';
 import { framesIn, setOf } from './finished.ts';
 
-/** The optical flow round a finished spin. A job measures it after each Save; whoever needs it sooner measures it. */
+export async function storedMotion({ db, storage }: Stores, { bundle }: SpinSet) {
+  const [spin] = await db
+    .select({ stored: spins.motionBundle })
+    .from(spins)
+    .where(eq(spins.picturesBundle, bundle));
+  return spin?.stored ? storage.read(keyOf(spin.stored, FILES.motion)) : null;
+}
+
+/** The optical flow round a finished spin. A job measures it after each Save, unless another needs it sooner. */
 export async function motionOf(stores: Stores, vehicle: VehicleRow, set: SpinSet) {
+  const stored = await storedMotion(stores, set);
+  if (stored) return stored;
+
   const { db, storage } = stores;
   const current = eq(spins.picturesBundle, set.bundle);
-  const [spin] = await db.select({ stored: spins.motionBundle }).from(spins).where(current);
-  if (spin?.stored) return storage.read(keyOf(spin.stored, FILES.motion));
-
   const motion = await measureMotion(framesIn(storage, set));
   await withBundle(stores, { dealershipId: vehicle.dealershipId, vehicleId: vehicle.id }, async (bundle) => {
     await bundle.put(FILES.motion, motion);

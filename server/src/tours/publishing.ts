@@ -5,10 +5,12 @@ import type { Db } from '../db/connect.ts';
 import { daysAgo } from '../db/query.ts';
 import { publicBundles, snapshots, type TourContent, type VehicleRow } from '../db/schema/index.ts';
 import { announce } from '../deliveries/announce.ts';
+import { enqueue } from '../jobs/queue.ts';
 import type { Needs, Stores } from '../services.ts';
 import { type Parts, readParts } from '../vehicles/parts.ts';
 import { factsOf, moveVehicle, type Ref, withVehicle } from '../vehicles/records.ts';
 import { buildContent, bundlesOf } from './content.ts';
+import { trackIfMeasured } from './tracks.ts';
 
 const TRIES = 5;
 
@@ -25,6 +27,7 @@ async function swapSnapshot(tx: Db, vehicle: VehicleRow, content: TourContent) {
   const [previous] = await tx.delete(snapshots).where(eq(snapshots.vehicleId, vehicleId)).returning();
   const picturesAt = previous?.content.spin.bundle === content.spin.bundle ? previous.picturesAt : undefined;
   await tx.insert(snapshots).values({ vehicleId, version, facts: factsOf(vehicle), content, picturesAt });
+  if (!content.tracked) await enqueue(tx, 'track_hotspots', { vehicleId });
 
   const maxWidth = zoomLevels(content.spin, content.resolution).at(-1)!.width;
   await tx
@@ -53,7 +56,7 @@ export async function publish(stores: Stores, ref: Ref) {
       vehicle,
       parts: await readParts(tx, ref.id),
     }));
-    const content = await buildContent(stores, seen.vehicle, seen.parts);
+    const content = await trackIfMeasured(stores, buildContent(seen.vehicle, seen.parts));
     const done = await withVehicle(db, ref, async (tx, vehicle) => {
       requireAllowed(vehicle.status, 'published');
       if (!isDeepStrictEqual(sourcesOf(await readParts(tx, ref.id)), sourcesOf(seen.parts))) return false;

@@ -22,9 +22,11 @@ export type TourContent = {
   resolution: Resolution;
   panorama: (Size & { bundle: string; band: Band }) | null;
   hotspots: (Omit<TourHotspot, 'photoUrl'> & { photoBundle: string | null })[];
+  /** False while exterior hotspots show only on their own frame. */
+  tracked: boolean;
 };
 
-/** What shoppers see. A row is never edited: publishing swaps in a whole new one. */
+/** What shoppers see. No edit reaches it: publishing swaps in a whole new version. */
 export const snapshots = pgTable('snapshots', {
   vehicleId: vehicleId().primaryKey(),
   version: integer().notNull(),
