@@ -1,4 +1,6 @@
+import type { Size } from '@lotlap/domain/geometry';
 import { readPhoto, uprightJpeg } from '../intake/index.ts';
+import type { Region } from '../raster/picture.ts';
 import { createPool, threaded } from '../threads/index.ts';
 import type { FrameFacts } from './facts.ts';
 import { MODELS } from './models.ts';
@@ -24,7 +26,17 @@ export async function analyseFrame(
   const photo = await readPhoto(upload);
   const preview = await uprightJpeg(photo.data, PREVIEW_SIDE_PX);
   const found = await network.segment(modelsDir, 'finder', await steps.finderInput(preview));
-  const { region, rgb } = await steps.cutterInput(photo, found);
-  const belief = await network.segment(modelsDir, 'cutter', rgb);
-  return { ...(await steps.finish(photo, region, belief)), preview: preview.data };
+  const size = { width: photo.width, height: photo.height };
+
+  const cutIn = async (region: Region) => {
+    const input = await steps.cutterInput(photo, region);
+    return { region, belief: await network.segment(modelsDir, 'cutter', input) };
+  };
+  const first = await cutIn(await steps.regionOfCar(size, found));
+  const wider = await steps.widenedRegion(size, first.region, first.belief);
+  const cut = wider ? await cutIn(wider) : first;
+  return { ...(await steps.finish(photo, preview, found, cut)), preview: preview.data };
 }
+
+/** How much of each pixel is car, from 0 to 255, for a photo shown at `size`. */
+export const maskOfCutout = (cutout: Buffer, size: Size) => steps.drawMask(cutout, size);

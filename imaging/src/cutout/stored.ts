@@ -1,15 +1,34 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { Path } from '../raster/paths.ts';
+import type { Plane, Region } from '../raster/picture.ts';
 import { FORMAT_VERSION, restorePath, storePath } from './facts.ts';
+import type { Beliefs } from './silhouette.ts';
 
-/** The car's outline and then its holes, in fractions of the upright photo. Empty without a car. */
-export type Cutout = { paths: Path[] };
+export type Cutout = Beliefs & {
+  /** The car's outline and then its holes, in fractions of the upright photo. Empty without a car. */
+  paths: Path[];
+  /** The part of the photo that the beliefs cover. They are kept so that a lap can overrule the outline. */
+  region: Region;
+};
 
-export const packCutout = ({ paths }: Cutout) =>
-  gzipSync(JSON.stringify({ version: FORMAT_VERSION, paths: paths.map(storePath) }));
+const storePlane = (plane: Plane) => ({ ...plane, data: Buffer.from(plane.data).toString('base64') });
+const restorePlane = (plane: Plane<string>) => ({ ...plane, data: Buffer.from(plane.data, 'base64') });
+
+export function packCutout({ paths, region, finder, cutter }: Cutout) {
+  const planes = { finder: storePlane(finder), cutter: storePlane(cutter) };
+  return gzipSync(
+    JSON.stringify({ version: FORMAT_VERSION, paths: paths.map(storePath), region, ...planes }),
+    { level: 2 },
+  );
+}
 
 export function unpackCutout(blob: Buffer): Cutout {
-  const { version, paths } = JSON.parse(gunzipSync(blob).toString());
+  const { version, paths, region, finder, cutter } = JSON.parse(gunzipSync(blob).toString());
   if (version !== FORMAT_VERSION) throw new Error(`A cut-out of format ${version} cannot be read`);
-  return { paths: paths.map(restorePath) };
+  return {
+    paths: paths.map(restorePath),
+    region,
+    finder: restorePlane(finder),
+    cutter: restorePlane(cutter),
+  };
 }

@@ -29,3 +29,6 @@ export const chain = (...steps: Affine[]) =>
 
 export const mapPoints = (transform: Affine, points: Point[]) =>
   points.map((point) => mapPoint(transform, point));
+
+/** Of any picture, in fractions. */
+export const CORNERS = [0, 1].flatMap((x) => [0, 1].map((y) => ({ x, y })));

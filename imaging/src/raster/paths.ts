@@ -112,3 +112,23 @@ export function fillPaths(paths: Path[], { width, height }: Size): Plane {
   }
   return { data, width, height };
 }
+
+/** Each point's unit normal, pointing out of what the path encloses. */
+export const normalsOf = (path: Path): Point[] =>
+  path.map((_, i) => {
+    const [from, to] = [path.at(i - 2)!, path[(i + 2) % path.length]!];
+    const length = Math.hypot(to.x - from.x, to.y - from.y) || 1;
+    return { x: (to.y - from.y) / length, y: (from.x - to.x) / length };
+  });
+
+/** Taubin's smoothing: a step towards the neighbours and one away, so that curves do not shrink. */
+export function smoothed(path: Path, rounds: number) {
+  for (let step = 0; step < 2 * rounds; step++) {
+    const pull = step % 2 ? -0.52 : 0.5;
+    path = path.map(({ x, y }, i, all) => {
+      const [before, after] = [all.at(i - 1)!, all[(i + 1) % all.length]!];
+      return { x: x + pull * ((before.x + after.x) / 2 - x), y: y + pull * ((before.y + after.y) / 2 - y) };
+    });
+  }
+  return path;
+}

@@ -86,3 +86,12 @@ export function blurred(
   }
   return { data: result, width, height };
 }
+
+export const sharedBytes = (length: number) => new Uint8Array(new SharedArrayBuffer(length));
+
+/** A copy that passes between threads without being copied again. */
+export function shared(picture: Rgb): Rgb {
+  const data = sharedBytes(picture.data.length);
+  data.set(picture.data);
+  return { ...picture, data };
+}

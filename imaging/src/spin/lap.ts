@@ -17,3 +17,5 @@ export type Lap = {
   crop: Rect | null;
   backdrop: Buffer | null;
 };
+
+export const UNCROPPED: Rect = { x: 0, y: 0, width: 1, height: 1 };

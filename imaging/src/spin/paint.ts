@@ -1,48 +1,112 @@
 import { type Affine, invert, type Size } from '@lotlap/domain/geometry';
+import { regionToPhoto } from '../cutout/outline.ts';
+import { reconsidered } from '../cutout/reconsider.ts';
 import { unpackCutout } from '../cutout/stored.ts';
 import { openPhoto, type Photo } from '../intake/photo.ts';
-import { chain, mapPoints, toFractions, toPixels } from '../raster/affine.ts';
-import { fillPaths } from '../raster/paths.ts';
-import { fromPlane, fromRgb, narrowed, type Rgb, sampleRgb, stretched, toRgb } from '../raster/picture.ts';
+import { chain, CORNERS, mapPoints, shift, toFractions, toPixels } from '../raster/affine.ts';
+import { areaOf, boundsOf, fillPaths, normalsOf, type Path, regionAround } from '../raster/paths.ts';
+import { fromPlane, fromRgb, narrowed, type Region, type Rgb, stretched, toRgb } from '../raster/picture.ts';
+import { toneTable } from '../raster/tone.ts';
+import { castShadow } from './shadow.ts';
+import { drawLayer, SOURCE_BORDER } from './warp.ts';
 
-export type FrameJob = { photo: Photo; cutout: Buffer; transform: Affine; size: Size; backdrop: Rgb | null };
+export type FrameJob = {
+  photo: Photo;
+  cutout: Buffer;
+  /** From fractions of the photo to fractions of the picture. */
+  transform: Affine;
+  size: Size;
+  background: 'original' | 'white' | Rgb;
+  gains: number[];
+  /** Their outlines, if they disagree with this frame's. */
+  neighbours: Path[] | null;
+};
 
-const maskOf = ({ cutout, transform }: FrameJob, size: Size) =>
-  fillPaths(
-    unpackCutout(cutout).paths.map((path) => mapPoints(chain(transform, toPixels(size)), path)),
-    size,
+const LARGE_WIDTH_PX = 1920;
+const SMALL_WIDTH_PX = 640;
+
+/** The outline in the picture's pixels, drawn in past the photo's pixels that mix car and old background. */
+async function pathsOf({ photo, cutout, transform, size, neighbours }: FrameJob) {
+  const stored = unpackCutout(cutout);
+  const paths = (neighbours ? await reconsidered(photo, stored, neighbours) : stored.paths).map((path) =>
+    mapPoints(toPixels(photo), path),
   );
+  const inset = 0.7 + 0.0011 * Math.sqrt(areaOf(paths[0] ?? []));
+  return paths.map((path) =>
+    mapPoints(
+      chain(toFractions(photo), transform, toPixels(size)),
+      normalsOf(path).map(({ x, y }, i) => ({ x: path[i]!.x - x * inset, y: path[i]!.y - y * inset })),
+    ),
+  );
+}
 
-async function paint(job: FrameJob): Promise<Rgb> {
-  const { size, backdrop } = job;
-  const photo = await toRgb(openPhoto(job.photo));
-  const [a, b, c, d, e, f] = chain(toFractions(size), invert(job.transform), toPixels(photo));
-  const mask = maskOf(job, size).data;
-  const data = backdrop ? new Uint8Array(backdrop.data) : new Uint8Array(mask.length * 3);
-  const colour = new Float32Array(3);
-  for (let y = 0.5, i = 0; y < size.height; y++) {
-    for (let x = 0.5; x < size.width; x++, i++) {
-      const cover = backdrop ? mask[i]! / 255 : 1;
-      if (!cover) continue;
-      sampleRgb(photo, a * x + b * y + c, d * x + e * y + f, colour);
-      for (let k = 0; k < 3; k++) data[i * 3 + k]! += (colour[k]! - data[i * 3 + k]!) * cover + 0.5;
-    }
+/** Decodes only the part of the photo that lands in `region`, shrunk first if the warp would skip pixels. */
+async function sourceFor({ photo, transform, size }: FrameJob, region: Region) {
+  const toPhoto = chain(toFractions(size), invert(transform), toPixels(photo));
+  const corners = mapPoints(chain(toPixels(region), shift(region.left, region.top), toPhoto), CORNERS);
+  const part = regionAround(boundsOf(corners), SOURCE_BORDER, photo);
+  const step = Math.hypot(toPhoto[0], toPhoto[3]);
+  const decoded = narrowed(part, step > 1.3 ? Math.ceil(part.width / step) : part.width);
+  const border = { left: SOURCE_BORDER, top: SOURCE_BORDER, right: SOURCE_BORDER, bottom: SOURCE_BORDER };
+  const source = await toRgb(
+    stretched(openPhoto(photo).extract(part), decoded).extend({ ...border, extendWith: 'copy' }),
+  );
+  const toDecoded = invert(regionToPhoto(decoded, part, photo));
+  return {
+    source,
+    toSource: chain(toPhoto, toFractions(photo), toDecoded, shift(SOURCE_BORDER, SOURCE_BORDER)),
+  };
+}
+
+/** Kept from frame to frame: a new one for each would pile up faster than the collector frees them. */
+let canvasBytes = new Uint8Array();
+
+async function paint(job: FrameJob, paths: Path[]): Promise<Rgb> {
+  const { size, background } = job;
+  const length = size.width * size.height * 3;
+  if (canvasBytes.length !== length) canvasBytes = new Uint8Array(length);
+  const canvas = { ...size, data: canvasBytes };
+  const draw = async (region: Region, cover: Uint8Array | null) =>
+    drawLayer(canvas, { ...(await sourceFor(job, region)), tones: toneTable(job.gains), region, cover });
+
+  const [outline] = paths;
+  // With no car to cut out, the photo itself tells the dealer more than an empty studio would.
+  if (background === 'original' || !outline) {
+    await draw({ left: 0, top: 0, ...size }, null);
+    return canvas;
   }
-  return { ...size, data };
+  if (background === 'white') canvas.data.fill(255);
+  else canvas.data.set(background.data);
+  castShadow(canvas, outline);
+  const region = regionAround(boundsOf(outline), 1, size);
+  await draw(
+    region,
+    fillPaths(
+      paths.map((path) => mapPoints(shift(-region.left, -region.top), path)),
+      region,
+    ).data,
+  );
+  return canvas;
 }
 
 export async function paintFrame(job: FrameJob) {
-  const picture = await paint(job);
-  const small = narrowed(picture, 640);
+  const paths = await pathsOf(job);
+  const master = await paint(job, paths);
+  const large = await toRgb(stretched(fromRgb(master), narrowed(master, LARGE_WIDTH_PX)));
+  const small = narrowed(master, SMALL_WIDTH_PX);
+  const mask = fillPaths(
+    paths.map((path) => mapPoints(chain(toFractions(master), toPixels(small)), path)),
+    small,
+  );
   return {
-    master: await fromRgb(picture).jpeg({ quality: 90 }).toBuffer(),
-    large: await stretched(fromRgb(picture), narrowed(picture, 1920)).jpeg({ quality: 84 }).toBuffer(),
-    small: await stretched(fromRgb(picture), small).webp().toBuffer(),
-    mask: await fromPlane(maskOf(job, small)).png().toBuffer(),
+    master: await fromRgb(master).jpeg({ quality: 92, optimiseCoding: false }).toBuffer(),
+    large: await fromRgb(large).jpeg({ quality: 85 }).toBuffer(),
+    small: await stretched(fromRgb(large), small).webp({ quality: 80, effort: 2 }).toBuffer(),
+    mask: await fromPlane(mask).png().toBuffer(),
   };
 }
 
 export const paintPreview = async (job: FrameJob) =>
-  fromRgb(await paint(job))
-    .jpeg({ quality: 84 })
+  fromRgb(await paint(job, await pathsOf(job)))
+    .jpeg({ quality: 85 })
     .toBuffer();

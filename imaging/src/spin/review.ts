@@ -1,9 +1,27 @@
 import type { FrameFault } from '@lotlap/domain/frame';
 import type { FrameFacts } from '../cutout/facts.ts';
+import { median } from '../raster/numbers.ts';
+import { secondOpinions } from './neighbours.ts';
+import { borderShare, outlineIn } from './shape.ts';
 
-export const reviewLap = (lap: (FrameFacts | null)[]) =>
-  lap.map((facts): FrameFault | null => {
+const MIN_CONFIDENCE = 0.3;
+const MAX_BORDER_SHARE = 0.015;
+const MIN_SHARPNESS = 0.26;
+/** Of the lap's median sharpness. */
+const MIN_RELATIVE_SHARPNESS = 0.62;
+const MAX_DISSENT = 0.06;
+
+/** For each frame, why it should be retaken, if it should. A null entry is a frame not analysed yet. */
+export function reviewLap(lap: (FrameFacts | null)[]): (FrameFault | null)[] {
+  const usualSharpness = median(lap.flatMap((facts) => facts?.car?.sharpness ?? []));
+  const opinions = secondOpinions(lap);
+  return lap.map((facts, i) => {
     if (!facts) return null;
-    if (!facts.car) return 'no_car';
-    return facts.car.outline.filter((value) => value < 0.002 || value > 0.998).length > 2 ? 'cut_off' : null;
+    const { car } = facts;
+    if (!car) return 'no_car';
+    if (car.confidence < MIN_CONFIDENCE) return 'no_car';
+    if (borderShare(outlineIn(facts)!) > MAX_BORDER_SHARE) return 'cut_off';
+    if (car.sharpness < Math.max(MIN_SHARPNESS, MIN_RELATIVE_SHARPNESS * usualSharpness)) return 'blurred';
+    return (opinions[i]?.dissent ?? 0) > MAX_DISSENT ? 'odd_outline' : null;
   });
+}

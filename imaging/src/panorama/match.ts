@@ -1,0 +1,131 @@
+import type { Point } from '@lotlap/domain/geometry';
+import { axesOf, type Camera, type Place, rayTo, spotOf } from './camera.ts';
+import { type Grey, reachOf, type Sketch, viewOf } from './view.ts';
+
+/** One thing seen at spot `a` of one photo and spot `b` of the next. */
+export type Match = {
+  a: Point;
+  b: Point;
+  /** How well it is pinned across, down and diagonally. A straight edge pins only one direction. */
+  grip: { xx: number; yy: number; xy: number };
+};
+
+/** Pixels a degree, from the search to the final fit. */
+const DENSITIES = [2, 4, 8];
+const PATCH_RADIUS = 6;
+const SPACING_DEG = 2;
+const MIN_LIKENESS = 0.8;
+/** Of a patch's brightness, below which it is noise on a blank surface. */
+const MIN_VARIANCE = 1.5;
+const PATCH_AREA = (2 * PATCH_RADIUS + 1) ** 2;
+
+export const matchOf = (a: Camera, inA: Place, b: Camera, inB: Place, grip: Match['grip']): Match => ({
+  a: spotOf(axesOf(a), rayTo(inA)),
+  b: spotOf(axesOf(b), rayTo(inB)),
+  grip,
+});
+
+const holdsPatch = ({ width, height }: Grey, x: number, y: number) =>
+  x > PATCH_RADIUS && y > PATCH_RADIUS && x < width - PATCH_RADIUS - 1 && y < height - PATCH_RADIUS - 1;
+
+/** Normalised correlation, or NaN for a patch that is blank or leaves its photo. */
+function correlate(a: Grey, ax: number, ay: number, b: Grey, bx: number, by: number) {
+  if (!holdsPatch(a, ax, ay) || !holdsPatch(b, bx, by)) return NaN;
+  let sumA = 0,
+    sumB = 0,
+    aa = 0,
+    bb = 0,
+    both = 0;
+  for (let y = -PATCH_RADIUS; y <= PATCH_RADIUS && !Number.isNaN(both); y++) {
+    for (let x = -PATCH_RADIUS; x <= PATCH_RADIUS; x++) {
+      const p = a.data[(ay + y) * a.width + ax + x]!;
+      const q = b.data[(by + y) * b.width + bx + x]!;
+      sumA += p;
+      sumB += q;
+      aa += p * p;
+      bb += q * q;
+      both += p * q;
+    }
+  }
+  aa -= sumA ** 2 / PATCH_AREA;
+  bb -= sumB ** 2 / PATCH_AREA;
+  return Math.min(aa, bb) > MIN_VARIANCE * PATCH_AREA
+    ? (both - (sumA * sumB) / PATCH_AREA) / Math.sqrt(aa * bb)
+    : NaN;
+}
+
+function search(a: Grey, b: Grey, at: Point, around: Point, range: number) {
+  let best = { ...around, likeness: -1 };
+  for (let y = around.y - range; y <= around.y + range; y++) {
+    for (let x = around.x - range; x <= around.x + range; x++) {
+      // The small charge for distance keeps a patch from sliding along a straight edge.
+      const likeness =
+        correlate(a, at.x, at.y, b, at.x + x, at.y + y) -
+        0.004 * Math.sqrt((x - around.x) ** 2 + (y - around.y) ** 2);
+      if (likeness > best.likeness) best = { x, y, likeness };
+    }
+  }
+  return best;
+}
+
+/** Follows one place from coarse to fine, and fits a quadric to the peak for its exact place and its grip. */
+function track(views: Grey[][], place: Place, rangeDeg: number) {
+  let [at, move] = [place, { x: 0, y: 0, likeness: 1 }];
+  for (const [level, density] of DENSITIES.entries()) {
+    at = { x: Math.floor(place.x * density), y: Math.floor(place.y * density) };
+    move = search(
+      views[level]![0]!,
+      views[level]![1]!,
+      at,
+      { x: 2 * move.x, y: 2 * move.y },
+      level ? 2 : rangeDeg * density,
+    );
+    if (move.likeness < 0.6) return null;
+  }
+  const [a, b] = views.at(-1)!;
+  const near = (x: number, y: number) => correlate(a!, at.x, at.y, b!, at.x + move.x + x, at.y + move.y + y);
+  const [peak, left, right, above, below] = [near(0, 0), near(-1, 0), near(1, 0), near(0, -1), near(0, 1)];
+  const [xx, yy] = [2 * peak - left - right + 0.002, 2 * peak - above - below + 0.002];
+  const limit = 0.98 * Math.sqrt(xx * yy);
+  const xy = Math.max(-limit, Math.min(limit, (near(1, -1) + near(-1, 1) - near(1, 1) - near(-1, -1)) / 4));
+  const det = 2 * (xx * yy - xy * xy);
+  const rest = {
+    x: (yy * (right - left) - xy * (below - above)) / det,
+    y: (xx * (below - above) - xy * (right - left)) / det,
+  };
+  if (!(peak > MIN_LIKENESS && xx > 0 && Math.hypot(rest.x, rest.y) < 2)) return null;
+  const total = xx + yy;
+  return {
+    at,
+    to: { x: at.x + move.x + rest.x, y: at.y + move.y + rest.y },
+    grip: { xx: xx / total, yy: yy / total, xy: xy / total },
+  };
+}
+
+/** What two neighbours both show, within `rangeDeg` of where their cameras put it, and how many places had detail. */
+export function matchPair(a: Sketch, b: Sketch, rangeDeg: number) {
+  const [reachA, reachB] = [a, b].map(({ pyramid, camera }) => reachOf(pyramid[0]!, camera.focal));
+  const x = b.camera.yaw - reachB!.across - rangeDeg - 4;
+  const y = -reachA!.down - a.camera.pitch;
+  const window = {
+    x,
+    y,
+    width: Math.max(1, a.camera.yaw + reachA!.across + rangeDeg + 4 - x),
+    height: 2 * reachA!.down,
+  };
+  const views = DENSITIES.map((density) => [a, b].map((sketch) => viewOf(sketch, window, density)));
+  const finest = DENSITIES.at(-1)!;
+  const placeOf = (pixel: Point) => ({ x: x + (pixel.x + 0.5) / finest, y: y + (pixel.y + 0.5) / finest });
+  const matches: Match[] = [];
+  let detailed = 0;
+  for (let down = 0; down < window.height; down += SPACING_DEG) {
+    for (let across = 0; across < window.width; across += SPACING_DEG) {
+      const [u, v] = [across * finest, down * finest];
+      const [inA, inB] = views.at(-1)!.map((view) => correlate(view, u, v, view, u, v) > 0);
+      if (inA && inB) detailed++;
+      const found = inA && track(views, { x: across, y: down }, rangeDeg);
+      if (found) matches.push(matchOf(a.camera, placeOf(found.at), b.camera, placeOf(found.to), found.grip));
+    }
+  }
+  return { matches, detailed };
+}
