@@ -70,7 +70,7 @@ beforeAll(async () => {
 async function enter(scope) {
   await scope.getByRole('button', { name: 'Interior', exact: true }).click();
   const marker = scope.getByRole('button', { name: 'Feature: Touch screen' });
-  await marker.waitFor({ timeout: 90_000 });
+  await marker.waitFor();
   return marker;
 }
 

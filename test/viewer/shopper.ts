@@ -35,6 +35,7 @@ export function useShopper() {
   ) {
     const context = await browser.newContext({ reducedMotion: 'reduce', ...options });
     closers.push(() => context.close());
+    context.setDefaultTimeout(90_000);
     const page = await context.newPage();
     const requests: string[] = [];
     page.on('request', (request) => requests.push(request.url()));

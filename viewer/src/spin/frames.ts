@@ -2,7 +2,6 @@ import type { Manifest } from '@lotlap/domain/manifest';
 import { fetchPicture } from '../fetch-picture.ts';
 import { loadingOrder, stepsApart } from './loading-order.ts';
 
-const RETRY_DELAYS_MS = [1000, 4000, 15_000];
 /** For the pictures that keep a large stage sharp while it turns: 160 MB once decoded. */
 const TURNING_PIXELS = 40_000_000;
 
@@ -23,6 +22,7 @@ export class Frames {
   private readonly order: number[];
   private readonly quick = new Map<number, ImageBitmap | HTMLImageElement>();
   private large?: { index: number; request: AbortController; picture?: ImageBitmap };
+  private retrying = false;
   private upgraded = false;
 
   constructor(
@@ -40,8 +40,6 @@ export class Frames {
       () => this.quick.delete(first),
     );
     this.loaded = Promise.all([posterLoaded, this.loadMissing()]);
-    for (const delayMs of RETRY_DELAYS_MS)
-      void this.loaded.then(() => setTimeout(() => this.loadMissing(), delayMs));
   }
 
   /** The frame to show for `index` while some are still on their way. */
@@ -70,6 +68,15 @@ export class Frames {
         if (this.large === large) this.large = undefined;
       },
     );
+  }
+
+  /** Tries again for any frames that failed. */
+  async retry() {
+    if (this.retrying) return;
+    this.retrying = true;
+    await this.loaded;
+    await this.loadMissing();
+    this.retrying = false;
   }
 
   /** Replaces the quick pictures with wider ones, in the background and once. */

@@ -9,6 +9,8 @@ import { createTiles } from './tiles.ts';
 import { visibleTiles } from './visible-tiles.ts';
 
 const MIDDLE = { x: 0.5, y: 0.5 };
+/** This share of the sky and floor is given up, rather than leave slivers of page beside the picture. */
+const SPARE_HEIGHT = 0.12;
 const KEY_PAN_PX = 80;
 /** A stage wider than the small frames shows them soft. */
 const SMALL_WIDTH_PX = 640;
@@ -48,7 +50,10 @@ export class SpinView implements View {
   }
 
   private get fittedWidth() {
-    return Math.min(this.size.width, (this.size.height * this.spin.width) / this.spin.height);
+    const atFullHeight = (this.size.height * this.spin.width) / this.spin.height;
+    // A wider picture may be cropped close to the roof.
+    const spare = this.spin.width / this.spin.height <= 1.5 ? SPARE_HEIGHT : 0;
+    return this.size.width < atFullHeight * (1 + spare) ? this.size.width : atFullHeight;
   }
 
   /** Where the whole picture lies on the stage. */
@@ -121,6 +126,7 @@ export class SpinView implements View {
     const { x, y, width, height } = this.place;
     const seen = { x: -x / width, y: -y / height, width: size.width / width, height: size.height / height };
     this.frames.sharpen(frame);
+    void this.frames.retry();
     this.tiles.want(
       this.zoom > 1 ? visibleTiles(this.spin.levels, frame, width * devicePixelRatio, seen) : [],
     );
@@ -138,7 +144,8 @@ export class SpinView implements View {
 
   private pan(by: Point) {
     const { width, height } = this.place;
-    const within = (at: number, seen: number) => (seen < 1 ? clamp(at, seen / 2, 1 - seen / 2) : 0.5);
+    const within = (at: number, seen: number) =>
+      seen < 1 && this.zoom > 1 ? clamp(at, seen / 2, 1 - seen / 2) : 0.5;
     this.centre = {
       x: within(this.centre.x - by.x / width, this.size.width / width),
       y: within(this.centre.y - by.y / height, this.size.height / height),
