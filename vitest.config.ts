@@ -7,6 +7,8 @@ export default defineConfig({
     include: ['**/*.test.ts'],
     // mobile/test needs React Native, so it runs under jest-expo.
     exclude: ['**/node_modules/**', '.cache/**', 'mobile/test/**'],
+    // More suites at once would pass PostgreSQL's usual limit of 100 connections.
+    maxWorkers: 3,
     testTimeout: 120_000,
     hookTimeout: 300_000,
   },

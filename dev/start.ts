@@ -2,7 +2,8 @@ import { execFileSync, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join, relative } from 'node:path';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import { drainOnSignal, main, missingTools, startApi, superviseWorker } from '@lotlap/server';
 import { until } from './client.ts';
 import { ensureDatabase } from './database.ts';
@@ -18,7 +19,8 @@ import { openDevServices } from './services.ts';
 import { startToolsServer } from './tools-server.ts';
 
 const ROOT = join(import.meta.dirname, '..');
-const DATA = join(ROOT, '.cache/dev');
+/** Every checkout shares the lotlap_dev database, so they share its pictures too. */
+const DATA = join(homedir(), '.local/share/lotlap-dev');
 
 /** Kept between runs, so that stored secrets still open. */
 function secretKey() {
@@ -112,7 +114,7 @@ Lotlap is running. Ctrl-C ends it.
   Test logins   ${TEST_LOGINS.map(({ email }) => email).join(', ')}
   Mailbox       ${tools.url} (sign-in codes arrive here)
   API           ${PUBLIC_URL}/openapi.json
-  FTP target    plain FTP, 127.0.0.1 port ${ftp.port}, ${FTP_LOGIN.username} / ${FTP_LOGIN.secret}, into ${relative(ROOT, ftp.root)}
+  FTP target    plain FTP, 127.0.0.1 port ${ftp.port}, ${FTP_LOGIN.username} / ${FTP_LOGIN.secret}, into ${ftp.root}
   API target    HTTP, 127.0.0.1 port ${hooks.port}, any secret`);
   mailbox.onCode((email, code) => console.log(`Sign-in code for ${email}: ${code}`));
   const tour = await seeding;

@@ -12,7 +12,7 @@ BEGIN
 END $$;
 --> statement-breakpoint
 -- The foreign keys decide whether a bundle is still used.
-CREATE FUNCTION drop_unused_bundle(bundle uuid) RETURNS boolean LANGUAGE plpgsql SET lock_timeout = '100ms' AS $$
+CREATE FUNCTION drop_unused_bundle(bundle uuid) RETURNS boolean LANGUAGE plpgsql SET lock_timeout = '10ms' AS $$
 BEGIN
   DELETE FROM bundles WHERE id = bundle;
   RETURN true;

@@ -25,6 +25,11 @@ const storeShape = {
   DATABASE_URL: z
     .string(missing('an address such as postgres://lotlap@localhost/lotlap'))
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL: z.coerce
+    .number(missing('a number of connections'))
+    .int()
+    .min(4, 'must be 4 or more')
+    .default(10),
   MEDIA_DIR: folder('a folder').optional(),
   S3_URL: z
     .url({ protocol: /^https?$/, ...missing('an address such as https://KEY:SECRET@host/bucket') })

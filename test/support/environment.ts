@@ -24,6 +24,7 @@ export async function createEnvironment(overrides: Variables = {}) {
     variables: {
       ...built,
       DATABASE_URL,
+      DATABASE_POOL: '5',
       PORT: String(port),
       PUBLIC_URL: `http://127.0.0.1:${port}`,
       SMTP_URL: mailbox.url,

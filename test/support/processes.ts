@@ -49,4 +49,5 @@ export const startEntry = (
   startProgram(process.execPath, ['--import', 'tsx', `server/src/entry/${name}.ts`, ...args], {
     ...variables,
     LOG_LEVEL: 'info',
+    UV_THREADPOOL_SIZE: '16',
   });

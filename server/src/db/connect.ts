@@ -14,8 +14,8 @@ pg.defaults.user ??= userInfo().username;
 
 const ignore = () => {};
 
-export async function connectDatabase(url: string): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, max: 10, connectionTimeoutMillis: 20_000 });
+export async function connectDatabase(url: string, max = 2): Promise<Database> {
+  const pool = new pg.Pool({ connectionString: url, max, connectionTimeoutMillis: 20_000 });
   // A cut connection fails its own query and the pool opens another; unheard, the event would end the process.
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   try {

@@ -15,6 +15,7 @@ import { openS3Storage } from '../storage/s3.ts';
 
 export async function openStores({
   DATABASE_URL,
+  DATABASE_POOL,
   MEDIA_DIR,
   S3_URL,
   S3_REGION,
@@ -27,7 +28,7 @@ export async function openStores({
       );
     },
   );
-  const db = await connectDatabase(DATABASE_URL);
+  const db = await connectDatabase(DATABASE_URL, DATABASE_POOL);
   await migrateDatabase(db).catch((error) => {
     throw new Refusal('unavailable', `Cannot migrate the database: ${describeError(error)}.`);
   });

@@ -3,6 +3,7 @@ import { availableParallelism } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, type Task, type WorkerEvents } from 'graphile-worker';
 import { pruneSignIns } from '../auth/prune.ts';
+import { connectDatabase } from '../db/connect.ts';
 import { deliverJob } from '../deliveries/deliver.job.ts';
 import { pruneDeliveries } from '../deliveries/deliveries.ts';
 import { analyseFrameJob } from '../frames/analyse.job.ts';
@@ -41,10 +42,9 @@ const LANES: { jobs: JobName[]; slots: number }[] = [
   { jobs: ['analyse_frame'], slots: Math.min(4, availableParallelism()) },
   { jobs: ['compose_spin', 'build_panorama'], slots: 1 },
   { jobs: ['measure_motion', 'track_hotspots'], slots: 1 },
-  { jobs: ['render_file'], slots: 2 },
+  { jobs: ['render_file', 'pull_feed'], slots: 3 },
   { jobs: ['render_video'], slots: 1 },
   { jobs: ['deliver'], slots: 12 },
-  { jobs: ['pull_feed'], slots: 2 },
 ];
 
 type Chore = (services: Services) => Promise<unknown>;
@@ -81,6 +81,8 @@ async function repeat(
 /** After `onLost`, other workers may take this one's jobs, so its process must end. */
 export async function startWorker(services: Services, onLost: (error: Error) => void) {
   const presence = await openPresence(services.db, onLost);
+  // Each lane keeps one connection to listen on.
+  const pgPool = (await connectDatabase(services.settings.DATABASE_URL, LANES.length + 2)).$client;
   const logger = new Logger(() => (level, message) => services.log.debug({ queue: level }, message));
 
   async function startLane({ jobs, slots }: (typeof LANES)[number]) {
@@ -95,8 +97,7 @@ export async function startWorker(services: Services, onLost: (error: Error) => 
         await attempt(services, JOBS[name], payload as Payloads[Name], job.attempts);
       };
     const runner = await run({
-      connectionString: services.settings.DATABASE_URL,
-      maxPoolSize: 2,
+      pgPool,
       taskList: Object.fromEntries(jobs.map((name) => [name, taskOf(name)])),
       concurrency: slots,
       pollInterval: 1000,
@@ -121,6 +122,7 @@ export async function startWorker(services: Services, onLost: (error: Error) => 
       stopping.abort();
       await Promise.all([...runners.map((runner) => runner.stop()), ...loops]);
       presence.close();
+      await pgPool.end();
     },
   };
 }

@@ -35,13 +35,20 @@ export async function openFolderStorage(root: string): Promise<Storage> {
   await mkdir(root, { recursive: true });
   await access(root, constants.W_OK);
 
+  // Some file systems slow down, or stop, with a million folders in one.
+  const pathOf = (key: string) => join(root, key.slice(0, 2), key);
+
+  async function* allFolders() {
+    for (const shelf of await namesIn(root)) yield* await namesIn(join(root, shelf));
+  }
+
   return {
     async put(key, content) {
       const { bavail, bsize } = await statfs(root);
       if (bavail * bsize < FREE_SPACE_FLOOR_BYTES) {
         throw Object.assign(new Error(`${root} is nearly full`), { code: 'ENOSPC' });
       }
-      const path = join(root, key);
+      const path = pathOf(key);
       const madeFolder = await mkdir(dirname(path), { recursive: true });
       const bytes = Buffer.isBuffer(content)
         ? content
@@ -49,19 +56,20 @@ export async function openFolderStorage(root: string): Promise<Storage> {
       await writeFile(`${path}.part`, bytes, { flush: true });
       await rename(`${path}.part`, path);
       await syncFolder(dirname(path));
-      if (madeFolder) await syncFolder(root);
+      if (madeFolder)
+        await Promise.all([...new Set([join(path, '../..'), dirname(madeFolder)])].map(syncFolder));
     },
 
-    read: (key) => readFile(join(root, key)).catch(orMissing(key)),
+    read: (key) => readFile(pathOf(key)).catch(orMissing(key)),
 
-    stream: async (key, range) => (await open(join(root, key)).catch(orMissing(key))).createReadStream(range),
+    stream: async (key, range) => (await open(pathOf(key)).catch(orMissing(key))).createReadStream(range),
 
     async *list(only) {
-      for (const folder of only ? [only] : await namesIn(root)) {
-        for (const name of await namesIn(join(root, folder))) yield `${folder}/${name}`;
+      for await (const folder of only ? [only] : allFolders()) {
+        for (const name of await namesIn(pathOf(folder))) yield `${folder}/${name}`;
       }
     },
 
-    removeFolder: (folder) => rm(join(root, folder), { recursive: true, force: true }),
+    removeFolder: (folder) => rm(pathOf(folder), { recursive: true, force: true }),
   };
 }
