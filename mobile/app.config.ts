@@ -27,7 +27,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/images/mark.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'react-native-video',
     [
       'expo-splash-screen',

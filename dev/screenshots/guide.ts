@@ -40,13 +40,13 @@ try {
   await phone.show(sampleLap[0]!.path);
   await press('Shoot spin');
   await phone.context.setOffline(true);
-  await phone.walk({ to: 6, scenes: sampleLap.map(({ path }) => path) });
+  await phone.walk({ to: 13, scenes: sampleLap.map(({ path }) => path) });
   await save('capture');
   await press('Close camera');
   await page.setViewportSize(UPRIGHT);
   await save('offline');
   await phone.context.setOffline(false);
-  await see(/^6 of 36 uploaded/);
+  await see(/^13 of 36 uploaded/);
   await press('Back');
   await save('inventory');
 
@@ -84,8 +84,9 @@ try {
   await see('Remove photo');
   await press('Save');
   await save('hotspots');
-  await press('Publish');
-  await press('Dismiss');
+  await dealer.call('POST', `/vehicles/${ready.id}/publish`);
+  await phone.open(`vehicles/${ready.id}/outputs`);
+  await see('Share link');
   await save('outputs');
 } finally {
   await browser.close();
