@@ -73,6 +73,6 @@ export function randomSpots(count: number) {
 
 /** Where a point of the body shows in a photo, in fractions, or null when the car hides it. */
 export function sight(camera: Camera, point: Vector): Point | null {
-  const short = along(firstTouch(camera.position, point), point, -1);
-  return dot(short, short) < 0.03 ** 2 ? project(camera, point) : null;
+  const short = along(point, firstTouch(camera.position, point), -1);
+  return dot(short, unit(along(point, camera.position, -1))) < 0.03 ? project(camera, point) : null;
 }

@@ -10,7 +10,7 @@ import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 import { FILES } from '../../server/src/media/files.ts';
 import { findTool } from '../support/needs.ts';
-import { composedSampleSpin } from '../support/sample-lap.ts';
+import { composedSampleSpin, sampleMotion } from '../support/sample-lap.ts';
 
 const folder = await composedSampleSpin();
 const { transforms, ...size } = JSON.parse(await readFile(join(folder, FILES.spinSize), 'utf8'));
@@ -23,7 +23,7 @@ const spin = {
   large: stored('large'),
   master: stored('master'),
 };
-const motion = await measureMotion(spin);
+const motion = await sampleMotion();
 
 const shown = (frameIndex, point) => ({
   frameIndex,
@@ -56,9 +56,11 @@ describe('a hotspot', () => {
       motion,
       spots.map(({ frameIndex, point }) => shown(frameIndex, point)),
     );
+    // From the side, the fender hides the hood by a few millimetres.
+    const above = ({ point }) => ({ ...point, y: point.y + 0.02 });
     const farSide = tracks.flatMap((track, at) =>
       track.filter(({ frameIndex }) =>
-        [-1, 0, 1].every((by) => !sight(sampleLap[wrap(frameIndex + by, 36)].camera, spots[at].point)),
+        [-1, 0, 1].every((by) => !sight(sampleLap[wrap(frameIndex + by, 36)].camera, above(spots[at]))),
       ),
     );
     expect(farSide).toEqual([]);

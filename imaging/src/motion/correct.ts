@@ -1,6 +1,6 @@
 import type { Point, Rect, Size } from '@lotlap/domain/geometry';
 import type { Flow } from './flow.ts';
-import { type Grid, makeGrid, resized, softened, windowOf } from './grid.ts';
+import { filled, type Grid, makeGrid, resized, softened, windowOf } from './grid.ts';
 import type { Pair } from './looks.ts';
 import { refineFlow } from './refine.ts';
 import { searchFlow } from './search.ts';
@@ -78,8 +78,14 @@ export function correctTrend(pair: Pair, guessed: Flow, within: Rect, reach: Poi
 /** Corrects it cell by cell: a search at the first size, then refinement at each. */
 export function correctCells(pairs: [Pair, ...Pair[]], guessed: Flow, within: Rect, reach: Point): Flow {
   let guess = rescaled(guessed, pairs[0].size, FRACTIONS);
-  const found = searchFlow(pairs[0], guess, windowOf(within, pairs[0].size), reach);
-  let extra = { x: softened(found.x), y: softened(found.y) };
+  const window = windowOf(within, pairs[0].size);
+  const found = searchFlow(pairs[0], guess, window, reach);
+  // Beyond the window the correction carries on, or its edge would show in the car's shadow.
+  const searched = makeGrid(guess.x, (x, y) =>
+    Number(x >= window.left && x < window.right && y >= window.top && y < window.bottom),
+  );
+  const spread = (grid: Grid) => softened(filled(grid, searched));
+  let extra = { x: spread(found.x), y: spread(found.y) };
   for (const pair of pairs) {
     if (pair !== pairs[0]) [guess, extra] = [rescaled(guess, pair.size), rescaled(extra, pair.size)];
     refineFlow(pair, guess, extra, windowOf(within, pair.size));
