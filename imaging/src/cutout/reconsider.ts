@@ -1,13 +1,15 @@
 import { invert } from '@lotlap/domain/geometry';
 import type { Photo } from '../intake/photo.ts';
 import { mapPoints } from '../raster/affine.ts';
-import { areaOf, fillPaths, type Path } from '../raster/paths.ts';
+import { areaOf, boundsOf, fillPaths, type Path } from '../raster/paths.ts';
 import { distanceTo, maskWhere, meanOver, piecesOf } from '../raster/regions.ts';
 import { detailOf, outlineOf, regionToPhoto } from './outline.ts';
 import type { Cutout } from './stored.ts';
 
-/** Smaller disputes, as a share of the car's area, are finer than the neighbours can judge. */
-const MIN_DISPUTE = 0.003;
+// The smallest piece that the neighbours can judge, as a share of the car's area. A roof hardly changes from
+// frame to frame, while a wheel or a mirror moves by its own width.
+const MIN_ROOF_DISPUTE = 0.0003;
+const MIN_DISPUTE = 0.03;
 
 /**
  * The outline after neighbouring frames have voted on each piece that the models are unsure of. They only
@@ -23,6 +25,8 @@ export async function reconsidered(
     (path) => fillPaths([mapPoints(toGrid, path)], cutter).data,
   );
   const area = areaOf(mapPoints(toGrid, paths[0]!));
+  const box = boundsOf(mapPoints(toGrid, paths[0]!));
+  const roofEnd = (box.y + 0.12 * box.height) * cutter.width;
   const votes = before!.map((cover, i) => (cover + after![i]!) / 2);
   const data = Uint8Array.from(cutter.data);
   let isChanged = false;
@@ -38,12 +42,13 @@ export async function reconsidered(
     const overruled = maskWhere(cutter, () => false);
     for (const { pixels } of piecesOf(maskWhere(cutter, (i) => depth[i]! > 3))) {
       const support = meanOver(votes, pixels) / 255;
-      if (pixels.length < MIN_DISPUTE * area || (isKept ? support > 0.3 : support < 0.7)) continue;
+      const least = isKept && pixels.every((i) => i < roofEnd) ? MIN_ROOF_DISPUTE : MIN_DISPUTE;
+      if (pixels.length < least * area || (isKept ? support > 0.3 : support < 0.7)) continue;
       for (const i of pixels) overruled.data[i] = 1;
       isChanged = true;
     }
     distanceTo(overruled, 1).forEach((distance, i) => {
-      if (distance <= 4) data[i] = isKept ? 0 : 255;
+      if (distance <= 5) data[i] = isKept ? 0 : 255;
     });
   }
   if (!isChanged) return paths;

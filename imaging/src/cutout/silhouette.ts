@@ -9,14 +9,17 @@ export type Beliefs = { finder: Plane; cutter: Plane };
 const BODY_RADIUS = 0.075;
 /** Rails and spoilers end within this distance of the body, while lettering and fences go on. */
 const ROOF_REACH = 0.075;
-/** The same for mirrors, wheels and tow bars. */
-const SIDE_REACH = 0.19;
+const SIDE_REACH = 0.16;
+/** Wheels and tow bars. */
+const FLOOR_REACH = 0.3;
+/** The longest mirror arm that the cutter may have missed. */
+const ARM_LENGTH = 0.05;
 
 function largestPiece(mask: Plane) {
   const data = new Uint8Array(mask.data.length);
   const pixels = piecesOf(mask)[0]?.pixels ?? [];
   for (const i of pixels) data[i] = 1;
-  return { ...mask, data, area: pixels.length };
+  return { ...mask, data, pixels, area: pixels.length };
 }
 
 /** The largest thick part of a mask. */
@@ -38,10 +41,21 @@ function mended({ finder, cutter }: Beliefs) {
         else if (finder.data[next]! <= 200) open++;
       }
     }
-    const isLostPanel = gap.pixels.length > 0.02 * belief.length;
+    const isLostPanel = gap.pixels.length > 0.02 * belief.length && meanOver(cutter.data, gap.pixels) > 35;
     if (isLostPanel || enclosed > 2 * open) for (const i of gap.pixels) belief[i] = 255;
   }
   return belief;
+}
+
+function boxOf(pixels: Iterable<number>, width: number) {
+  let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
+  for (const i of pixels) {
+    left = Math.min(left, i % width);
+    right = Math.max(right, i % width);
+    top = Math.min(top, i / width);
+    bottom = Math.max(bottom, i / width);
+  }
+  return { top, width: right - left + 1, height: bottom - top + 1 };
 }
 
 /** One solid car, without what touches it from behind. Its edge is where the result crosses 127.5. */
@@ -64,16 +78,45 @@ export function silhouetteOf(beliefs: Beliefs): Plane<Float32Array> {
   const isAbove = (i: number) => Math.floor(i / width) < roof[i % width]!;
   const isWithin = (i: number) => !isAbove(i) && i / width < sill[i % width]!;
 
+  const whole = boxOf(body.pixels, width);
+  const reachAt = (i: number) => {
+    if (isAbove(i)) return ROOF_REACH;
+    return i / width > whole.top + 0.6 * whole.height ? FLOOR_REACH : SIDE_REACH;
+  };
+  const isLikeMirror = (pixels: Int32Array) => {
+    const box = boxOf(pixels, width);
+    const level = (box.top - whole.top) / whole.height;
+    return (
+      level > 0.07 &&
+      level < 0.5 &&
+      box.width < 0.34 * size &&
+      box.height < Math.min(0.22 * size, 1.3 * box.width)
+    );
+  };
+
   // The rim is left out, or one long sliver would join a mirror to the lettering behind the roof.
   const rim = 0.012 * size;
   const clutter = maskWhere(subject, () => false);
   for (const { pixels } of piecesOf(maskWhere(subject, (i) => subject.data[i] && fromBody[i]! > rim))) {
-    const reachesFar = pixels.filter((i) => fromBody[i]! > size * (isAbove(i) ? ROOF_REACH : SIDE_REACH));
+    const reachesFar = pixels.filter((i) => fromBody[i]! > size * reachAt(i));
     // An aerial reaches far too, but has next to no area.
-    if (reachesFar.length > 0.0003 * body.area) for (const i of pixels) clutter.data[i] = 1;
+    if (reachesFar.length > 0.0003 * body.area && !isLikeMirror(pixels))
+      for (const i of pixels) clutter.data[i] = 1;
   }
   const fromClutter = distanceTo(clutter, 1);
   for (let i = 0; i < belief.length; i++) if (fromBody[i]! > 0 && fromClutter[i]! <= 1.5 * rim) belief[i] = 0;
+
+  for (const { pixels } of piecesOf(maskWhere(subject, (i) => belief[i]! >= 128 && !subject.data[i]))) {
+    const gap = pixels.reduce((least, i) => Math.min(least, fromBody[i]!), Infinity);
+    if (gap > ARM_LENGTH * size || pixels.length < 0.002 * body.area || !isLikeMirror(pixels)) continue;
+    const mirror = new Set(pixels);
+    distanceTo(
+      maskWhere(subject, (i) => mirror.has(i)),
+      1,
+    ).forEach((fromMirror, i) => {
+      if (fromMirror + fromBody[i]! <= gap + 3) belief[i] = 255;
+    });
+  }
 
   const car = believed();
   for (const { pixels, touchesBorder } of piecesOf(car, 0)) {

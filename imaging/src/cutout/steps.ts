@@ -22,13 +22,16 @@ const MIN_CAR_SHARE = 0.015;
 export const finderInput = (preview: Photo) => toRgb(stretched(openPhoto(preview), FINDER_SIZE));
 
 function bodyOutline(belief: Belief) {
-  const [path] = tracePaths(blurred(bodyOf(maskWhere(belief, (i) => belief.data[i]! > 0.3)), 0), 0.5);
+  const [path] = tracePaths(blurred(bodyOf(maskWhere(belief, (i) => belief.data[i]! > 0.15)), 0), 0.5);
   return path && mapPoints(toFractions(belief), path);
 }
 
 export function regionOfCar(photo: Size, found: Belief): Region {
   const body = bodyOutline(found);
-  if (!body || areaOf(body) < MIN_CAR_SHARE) return { left: 0, top: 0, ...photo };
+  // A finder that is sure of little, or of scattered things, may have seen only a windscreen or a door.
+  const believed = found.data.reduce((sum, belief) => sum + belief) / found.data.length;
+  if (!body || areaOf(body) < Math.max(3 * MIN_CAR_SHARE, 0.7 * believed))
+    return { left: 0, top: 0, ...photo };
   const box = boundsOf(mapPoints(toPixels(photo), body));
   return regionAround(box, MARGIN * Math.sqrt(box.width * box.height), photo);
 }

@@ -3,7 +3,7 @@ import type { Point } from '@lotlap/domain/geometry';
 import { Matrix, solve } from 'ml-matrix';
 import { median } from '../raster/numbers.ts';
 import { axesOf, type Camera, type Place, rayThrough } from './camera.ts';
-import type { Match } from './match.ts';
+import { gripped, type Match } from './match.ts';
 
 /** What the phone reported, and how many degrees it may be out. */
 export type Hint = { camera: Camera; doubt: number };
@@ -38,10 +38,6 @@ export function gapsOf(a: Camera, b: Camera, matches: Match[]) {
   });
 }
 export type Gap = ReturnType<typeof gapsOf>[number];
-
-/** The product of two moves, counting only the directions that a match pins. */
-export const gripped = ({ xx, yy, xy }: Match['grip'], p: Point, q: Point) =>
-  xx * p.x * q.x + yy * p.y * q.y + xy * (p.x * q.y + p.y * q.x);
 
 /**
  * Bundle adjustment of every camera's angles and their one focal length, which closing the circle fixes.

@@ -25,6 +25,10 @@ export const matchOf = (a: Camera, inA: Place, b: Camera, inB: Place, grip: Matc
   grip,
 });
 
+/** The product of two moves, counting only the directions that a match pins. */
+export const gripped = ({ xx, yy, xy }: Match['grip'], p: Point, q: Point) =>
+  xx * p.x * q.x + yy * p.y * q.y + xy * (p.x * q.y + p.y * q.x);
+
 const holdsPatch = ({ width, height }: Grey, x: number, y: number) =>
   x > PATCH_RADIUS && y > PATCH_RADIUS && x < width - PATCH_RADIUS - 1 && y < height - PATCH_RADIUS - 1;
 
@@ -54,10 +58,12 @@ function correlate(a: Grey, ax: number, ay: number, b: Grey, bx: number, by: num
     : NaN;
 }
 
-function search(a: Grey, b: Grey, at: Point, around: Point, range: number) {
+function search(a: Grey, b: Grey, at: Point, around: Point, range: number): Point & { likeness: number } {
+  // A wide search tries the black squares of a chessboard, and then the white ones beside the best.
+  const stride = range > 2 ? 2 : 1;
   let best = { ...around, likeness: -1 };
   for (let y = around.y - range; y <= around.y + range; y++) {
-    for (let x = around.x - range; x <= around.x + range; x++) {
+    for (let x = around.x - range + (y & (stride - 1)); x <= around.x + range; x += stride) {
       // The small charge for distance keeps a patch from sliding along a straight edge.
       const likeness =
         correlate(a, at.x, at.y, b, at.x + x, at.y + y) -
@@ -65,7 +71,7 @@ function search(a: Grey, b: Grey, at: Point, around: Point, range: number) {
       if (likeness > best.likeness) best = { x, y, likeness };
     }
   }
-  return best;
+  return stride > 1 ? search(a, b, at, best, 1) : best;
 }
 
 /** Follows one place from coarse to fine, and fits a quadric to the peak for its exact place and its grip. */
@@ -102,6 +108,34 @@ function track(views: Grey[][], place: Place, rangeDeg: number) {
   };
 }
 
+/** A long move must be found from the other side too, since one line of a door frame looks like the next. */
+function isMutual(
+  views: Grey[][],
+  { at, to, grip }: NonNullable<ReturnType<typeof track>>,
+  rangeDeg: number,
+) {
+  const finest = DENSITIES.at(-1)!;
+  const isNear = (point: Point, degrees: number) => {
+    const apart = { x: point.x - at.x, y: point.y - at.y };
+    return gripped(grip, apart, apart) < (degrees * finest) ** 2;
+  };
+  if (isNear(to, 0.7)) return true;
+  // Near a photo's side, the search could not try the likeliest place of all: where the cameras put it.
+  const [a, b] = views[0]!;
+  const couldStay = [at, to].every((point) => {
+    const [x, y] = [point.x, point.y].map((pixel) => Math.round((pixel * DENSITIES[0]!) / finest));
+    return !Number.isNaN(correlate(a!, x!, y!, b!, x!, y!));
+  });
+  const back =
+    couldStay &&
+    track(
+      views.map((pair) => pair.toReversed()),
+      { x: to.x / finest, y: to.y / finest },
+      rangeDeg,
+    );
+  return Boolean(back && isNear(back.to, 0.4));
+}
+
 /** What two neighbours both show, within `rangeDeg` of where their cameras put it, and how many places had detail. */
 export function matchPair(a: Sketch, b: Sketch, rangeDeg: number) {
   const [reachA, reachB] = [a, b].map(({ pyramid, camera }) => reachOf(pyramid[0]!, camera.focal));
@@ -124,7 +158,9 @@ export function matchPair(a: Sketch, b: Sketch, rangeDeg: number) {
       const [inA, inB] = views.at(-1)!.map((view) => correlate(view, u, v, view, u, v) > 0);
       if (inA && inB) detailed++;
       const found = inA && track(views, { x: across, y: down }, rangeDeg);
-      if (found) matches.push(matchOf(a.camera, placeOf(found.at), b.camera, placeOf(found.to), found.grip));
+      if (found && isMutual(views, found, rangeDeg)) {
+        matches.push(matchOf(a.camera, placeOf(found.at), b.camera, placeOf(found.to), found.grip));
+      }
     }
   }
   return { matches, detailed };

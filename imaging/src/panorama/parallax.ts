@@ -1,7 +1,8 @@
 import { clamp, type Point, type Rect } from '@lotlap/domain/geometry';
 import { blurred } from '../raster/picture.ts';
-import { type Gap, gripped } from './adjust.ts';
+import type { Gap } from './adjust.ts';
 import type { Place } from './camera.ts';
+import { gripped } from './match.ts';
 import type { Grey } from './view.ts';
 
 /** Degrees over which one match's pull falls away. */

@@ -1,9 +1,9 @@
 import { toRadians } from '@lotlap/domain/angles';
-import { type Affine, clamp } from '@lotlap/domain/geometry';
+import type { Affine } from '@lotlap/domain/geometry';
 import { chain, mapPoints, scale, shift, turn } from '../raster/affine.ts';
 import { mean, median } from '../raster/numbers.ts';
 import { boundsOf, type Path } from '../raster/paths.ts';
-import { bridged, type Curve, secondDifference, smoothCurve } from './curves.ts';
+import { bridged, type Curve, smoothCurve } from './curves.ts';
 import type { LapFrame } from './lap.ts';
 import { tiltsOf } from './roll.ts';
 import { momentsOf, toLens } from './shape.ts';
@@ -22,15 +22,6 @@ function swingOf(curve: Curve, limit: number) {
   const middle = mean(smooth);
   const widest = Math.max(limit, ...smooth.map((value) => Math.abs(value - middle)));
   return smooth.map((value) => ((value - middle) * limit) / widest);
-}
-
-/** From 0 for a lap shot from a tripod to 1 for one shot by hand. */
-function shakinessOf(curves: Curve[]) {
-  const jitters = curves.map((curve) => {
-    const smooth = smoothCurve(curve, [1, 2, 3, 4]);
-    return median(secondDifference(curve.map((value, i) => value - smooth[i]!)).map(Math.abs));
-  });
-  return clamp((Math.max(...jitters) - 0.04) / 0.03, 0, 1);
 }
 
 /**
@@ -62,22 +53,12 @@ export function alignFrames(frames: LapFrame[], outlines: (Path | null)[]): Affi
     curveOf((car) => (car.x - car.middle) / car.spread),
     [1, 2, 3, 4],
   );
-  const strength = shakinessOf([
-    curveOf((car) => car.x / spread),
-    curveOf((car) => car.y / spread),
-    sizes.map((size) => 3 * size),
-  ]);
 
   const zooms = curveOf((_, i) => Math.exp(swell[i]! - sizes[i]!));
   const across = curveOf(
     (car, i) => (sway[i]! + lean[i]!) * spread * Math.exp(swell[i]!) - car.x * zooms[i]!,
   );
   // The camera is about as high as the roof, so a car that comes nearer grows downwards.
-  const down = curveOf((car, i) => 1.5 * spread * swell[i]! - car.y * zooms[i]!);
-  // A slow drift, as in frames taken from a video, has no jitter but needs correcting all the same.
-  const drifts = [across, down].map((curve) => (Math.max(...curve) - Math.min(...curve)) / spread);
-  const share = Math.max(strength, clamp((Math.max(...drifts) - 1) / 0.3, 0, 1));
-  return levelled.map((level, i) =>
-    chain(level, scale(1 + (zooms[i]! - 1) * share), shift(across[i]! * share, down[i]! * share)),
-  );
+  const down = curveOf((car, i) => spread * swell[i]! - car.y * zooms[i]!);
+  return levelled.map((level, i) => chain(level, scale(zooms[i]!), shift(across[i]!, down[i]!)));
 }

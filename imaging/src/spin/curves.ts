@@ -37,6 +37,3 @@ export function smoothCurve(curve: Curve, orders: number[]): Curve {
   }
   return fit;
 }
-
-export const secondDifference = (curve: Curve) =>
-  curve.map((value, i) => curve.at(i - 1)! - 2 * value + curve[(i + 1) % curve.length]!);

@@ -12,7 +12,7 @@ export type { Lap, LapFrame } from './lap.ts';
 export { reviewLap } from './review.ts';
 export { spinLayout };
 
-type FramePictures = {
+export type FramePictures = {
   /** JPEG with the photo's own detail. */
   master: Buffer;
   /** JPEG, at most 1920 pixels wide. */
@@ -26,8 +26,6 @@ type FramePictures = {
 const PREVIEW_WIDTH_PX = 800;
 /** Bounds memory: four 12 MP frames are painted at once, but 48 MP frames one by one. */
 const PIXELS_AT_ONCE = 52_000_000;
-/** The dissent from which the neighbours get a vote on an outline. */
-const MIN_DISSENT = 0.002;
 
 const painter = threaded<typeof import('./paint.ts')>(new URL('./paint.ts', import.meta.url));
 const scenery = threaded<typeof import('./backdrop.ts')>(new URL('./backdrop.ts', import.meta.url));
@@ -47,7 +45,7 @@ async function planJobs(lap: Lap, { transforms, ...size }: Layout) {
     const frame = lap.frames[index]!;
     const opinion = opinions[index];
     const [photo, cutout] = await Promise.all([frame.photo().then(readPhoto), frame.cutout()]);
-    const neighbours = opinion && opinion.dissent > MIN_DISSENT ? opinion.outlines() : null;
+    const neighbours = opinion?.isDisputed ? opinion.outlines() : null;
     return {
       photo,
       cutout,

@@ -1,10 +1,10 @@
 import { type Affine, clamp, invert, isInside, type Rect, type Size } from '@lotlap/domain/geometry';
 import { chain, CORNERS, mapPoints, scale, shift, toFractions } from '../raster/affine.ts';
 import { median } from '../raster/numbers.ts';
-import { areaOf, boundsOf } from '../raster/paths.ts';
+import { boundsOf } from '../raster/paths.ts';
 import { alignFrames } from './align.ts';
 import { type Lap, type LapFrame, UNCROPPED } from './lap.ts';
-import { borderShare, outlineIn } from './shape.ts';
+import { borderShare, fragmentsIn, outlineIn } from './shape.ts';
 
 export type Layout = Size & { transforms: Affine[] };
 
@@ -41,11 +41,10 @@ function centred(photo: Size, picture: Size, choose: typeof Math.max) {
 /** Null in place of each outline that is too incomplete to say where the car is, unless most are. */
 function usableOutlines(frames: LapFrame[]) {
   const outlines = frames.map(({ facts }) => outlineIn(facts));
-  const areas = outlines.map((outline) => (outline ? areaOf(outline) : 0));
-  const whole = outlines.map((outline, i) => {
-    const usual = median([-3, -2, -1, 0, 1, 2, 3].map((step) => areas.at((i + step) % areas.length)!));
-    return outline && borderShare(outline) < 0.2 && areas[i]! > 0.5 * usual ? outline : null;
-  });
+  const isFragment = fragmentsIn(frames.map(({ facts }) => facts));
+  const whole = outlines.map((outline, i) =>
+    outline && borderShare(outline) < 0.2 && !isFragment[i] ? outline : null,
+  );
   return whole.filter(Boolean).length > frames.length / 2 ? whole : outlines;
 }
 

@@ -14,6 +14,8 @@ const SLACK = 0.16;
 export type SecondOpinion = {
   /** The area that the outline has and both neighbours lack, or the reverse, as a share of its own. */
   dissent: number;
+  /** Whether the outline strays at all, if only by a bump on the roof. */
+  isDisputed: boolean;
   /** The two neighbours' outlines laid over this frame, in fractions of its photo. */
   outlines(): Path[];
 };
@@ -44,8 +46,13 @@ export function secondOpinions(lap: (FrameFacts | null)[]): (SecondOpinion | nul
   return shapes.map((here, i) => {
     const [before, after] = [shapes[wrap(i - 1, lap.length)], shapes[wrap(i + 1, lap.length)]];
     if (!before || !here || !after) return null;
+    const dissent = dissentOf(here, before, after, slack);
+    const hasBump = here.top.some(
+      (y, k) => y < here.box.y + slack && y < Math.min(before.top[k]!, after.top[k]!) - slack / 2,
+    );
     return {
-      dissent: dissentOf(here, before, after, slack),
+      dissent,
+      isDisputed: hasBump || dissent > 0.004,
       outlines: () => [before, after].map(({ path }) => mapPoints(invert(here.transform), path)),
     };
   });

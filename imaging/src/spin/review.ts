@@ -2,7 +2,7 @@ import type { FrameFault } from '@lotlap/domain/frame';
 import type { FrameFacts } from '../cutout/facts.ts';
 import { median } from '../raster/numbers.ts';
 import { secondOpinions } from './neighbours.ts';
-import { borderShare, outlineIn } from './shape.ts';
+import { borderShare, fragmentsIn, outlineIn } from './shape.ts';
 
 const MIN_CONFIDENCE = 0.3;
 const MAX_BORDER_SHARE = 0.015;
@@ -15,13 +15,13 @@ const MAX_DISSENT = 0.06;
 export function reviewLap(lap: (FrameFacts | null)[]): (FrameFault | null)[] {
   const usualSharpness = median(lap.flatMap((facts) => facts?.car?.sharpness ?? []));
   const opinions = secondOpinions(lap);
+  const isFragment = fragmentsIn(lap);
   return lap.map((facts, i) => {
     if (!facts) return null;
     const { car } = facts;
-    if (!car) return 'no_car';
-    if (car.confidence < MIN_CONFIDENCE) return 'no_car';
+    if (!car || car.confidence < MIN_CONFIDENCE) return 'no_car';
     if (borderShare(outlineIn(facts)!) > MAX_BORDER_SHARE) return 'cut_off';
     if (car.sharpness < Math.max(MIN_SHARPNESS, MIN_RELATIVE_SHARPNESS * usualSharpness)) return 'blurred';
-    return (opinions[i]?.dissent ?? 0) > MAX_DISSENT ? 'odd_outline' : null;
+    return isFragment[i] || (opinions[i]?.dissent ?? 0) > MAX_DISSENT ? 'odd_outline' : null;
   });
 }

@@ -1,6 +1,8 @@
+import { wrap } from '@lotlap/domain/angles';
 import type { Point } from '@lotlap/domain/geometry';
 import { type FrameFacts, restorePath } from '../cutout/facts.ts';
-import { chain, scale, shift } from '../raster/affine.ts';
+import { chain, mapPoints, scale, shift } from '../raster/affine.ts';
+import { quantile, times } from '../raster/numbers.ts';
 import { areaOf, type Path } from '../raster/paths.ts';
 
 /** From fractions of a photo to lens units: from its centre, with the long side 1 whatever its size or turn. */
@@ -15,7 +17,17 @@ export const outlineIn = ({ car }: FrameFacts) => car && restorePath(car.outline
 export const borderShare = (outline: Path) =>
   outline.filter(({ x, y }) => Math.min(x, y, 1 - x, 1 - y) < 0.004).length / outline.length;
 
-/** The centroid and the vertical spread of an outline's area, which an aerial or a lost mirror barely moves. */
+/** For each frame, whether its outline is far smaller than those near it, and so only a part of the car. */
+export function fragmentsIn(lap: (FrameFacts | null)[]) {
+  const areas = lap.map((facts) => facts && areaOf(mapPoints(toLens(facts), outlineIn(facts) ?? [])));
+  const reach = Math.ceil(lap.length / 9);
+  return areas.map((area, i) => {
+    const near = times(2 * reach + 1, (k) => areas[wrap(i + k - reach, lap.length)] || []).flat();
+    return area !== null && area < 0.42 * quantile(near, 0.6);
+  });
+}
+
+/** The centroid and vertical spread of an outline's area, which an aerial barely moves. */
 export function momentsOf(path: Path): Point & { spread: number } {
   const area = areaOf(path);
   let [x, y, yy] = [0, 0, 0];
