@@ -95,6 +95,19 @@ test('offline and with no compass, an interior is shot by hand and shown side by
   await see(/12 of 12 uploaded/);
 });
 
+test('after its retries run out on a failing server, an upload waits for the Retry button', async () => {
+  const { switches } = await openCar('draft');
+  await press('Shoot spin');
+  switches.failing = true;
+  await press('Shutter');
+  await press('Close camera');
+  await pass(160_000);
+  await see('1 upload failed');
+  switches.failing = false;
+  await press('Retry');
+  await see(/^1 of 24 uploaded/);
+});
+
 test('imports refuse too few photos and a panorama of the wrong shape', async () => {
   const { device } = await openCar('draft');
   const lap = (count) => Array.from({ length: count }, (_, at) => photoNamed(`${count - at}.jpg`));
@@ -185,11 +198,20 @@ test('an owner changes the defaults, the backgrounds and the staff', async () =>
   await press('Add to staff');
   await see('new@lotlap.test');
 
-  for (const title of ['Inventory feed', 'Delivery targets', 'API keys']) {
+  const connections = [
+    ['Inventory feed', 'Set up a feed'],
+    ['Delivery targets', 'Add FTP target'],
+    ['API keys'],
+  ];
+  for (const [title, form] of connections) {
     await press('Back');
     await press(new RegExp(`^${title}`));
     await pass(100);
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+    if (!form) continue;
+    await press(form);
+    await see(/^Save/);
+    await press('Back');
   }
 });
 
