@@ -1,14 +1,15 @@
 import { readdirSync } from 'node:fs';
-import { constants, getPriority, setPriority } from 'node:os';
+import { getPriority, setPriority } from 'node:os';
 import { startWorker } from '../jobs/worker.ts';
 import type { Services } from '../services.ts';
 import { drainOnSignal } from './process.ts';
 
+const NICENESS = 5;
+
 /** Linux sets priority for each thread, and later threads inherit it. */
 function yieldToApi() {
   const threads = process.platform === 'linux' ? readdirSync('/proc/self/task').map(Number) : [0];
-  for (const thread of threads)
-    setPriority(thread, Math.max(getPriority(thread), constants.priority.PRIORITY_BELOW_NORMAL));
+  for (const thread of threads) setPriority(thread, Math.max(getPriority(thread), NICENESS));
 }
 
 /** The life of a supervised worker process. */
