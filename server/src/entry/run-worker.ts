@@ -4,12 +4,11 @@ import { startWorker } from '../jobs/worker.ts';
 import type { Services } from '../services.ts';
 import { drainOnSignal } from './process.ts';
 
-const NICENESS = 5;
-
 /** Linux sets priority for each thread, and later threads inherit it. */
 function yieldToApi() {
   const threads = process.platform === 'linux' ? readdirSync('/proc/self/task').map(Number) : [0];
-  for (const thread of threads) setPriority(thread, Math.max(getPriority(thread), NICENESS));
+  const niceness = Math.min(19, getPriority() + 5);
+  for (const thread of threads) setPriority(thread, niceness);
 }
 
 /** The life of a supervised worker process. */

@@ -93,7 +93,7 @@ export async function buildApi(services: Services) {
   app.addHook('onRequest', async (_request, reply) => void reply.headers(DEFAULT_HEADERS));
   // Any origin may call: nothing rests on cookies, so a page without the token gets only what is public.
   await app.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false, syncThreshold: 65_536 });
   await app.register(multipart);
   guardRoutes(app, services);
 
