@@ -350,4 +350,5 @@ CREATE UNIQUE INDEX "vehicles_stock_no" ON "vehicles" USING btree ("dealership_i
 CREATE INDEX "vehicles_dealership_id_created_at_id_index" ON "vehicles" USING btree ("dealership_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "vehicles_dealership_id_status_created_at_id_index" ON "vehicles" USING btree ("dealership_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "vehicles_dealership_id_vin_index" ON "vehicles" USING btree ("dealership_id","vin");--> statement-breakpoint
+CREATE INDEX "vehicles_dealership_id_search_text_index" ON "vehicles" USING btree ("dealership_id","search_text");--> statement-breakpoint
 CREATE INDEX "vehicles_search_text_index" ON "vehicles" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);

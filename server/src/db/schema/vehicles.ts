@@ -43,6 +43,8 @@ export const vehicles = pgTable(
     index().on(table.dealershipId, table.createdAt, table.id),
     index().on(table.dealershipId, table.status, table.createdAt, table.id),
     index().on(table.dealershipId, table.vin),
+    // Counts the matches of a search that is too short for trigrams.
+    index().on(table.dealershipId, table.searchText),
     index().using('gin', table.searchText.op('gin_trgm_ops')).with({ fastupdate: false }),
   ],
 );
