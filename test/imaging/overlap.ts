@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { maskWhere, piecesOf } from '../../imaging/src/raster/regions.ts';
 
-export async function readMask(source: string | Buffer) {
+async function readMask(source: string | Buffer) {
   const { data, info } = await sharp(source).extractChannel(0).raw().toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height };
 }

@@ -42,7 +42,7 @@ export async function describeFrame(
   const mask = fillPaths([path], picture).data;
   const car: number[] = [];
   const ground: number[] = [];
-  for (let i = 0; i < mask.length; i += 7) {
+  for (let i = 0; i < mask.length; i += 13) {
     if (mask[i]) car.push(i);
     else if (i / picture.width > box.y + 0.7 * box.height) ground.push(i);
   }

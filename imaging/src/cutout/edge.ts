@@ -15,7 +15,7 @@ const OVERRUN = 8;
 
 /** Moves a model's outline onto the nearest continuous edge of the photo, as a retoucher's pen would. */
 export function snapToEdges(rough: Path, photo: Rgb, carSize: number): Path {
-  const path = smoothed(respaced(rough, Math.max(1.5, carSize / 300)), 6);
+  const path = smoothed(respaced(rough, Math.max(1.5, carSize / 300)), 12);
   const normals = normalsOf(path);
   const step = (REACH * carSize) / STEPS;
   const span = Math.max(1, Math.round(1 / step));

@@ -40,6 +40,8 @@ async function load(path: string, name: ModelName) {
   return InferenceSession.create(ModelProto.encode(model).finish(), {
     intraOpNumThreads: Math.min(availableParallelism(), 8),
     logSeverityLevel: 3,
+    // A memory plan is kept for each input size, and those add up to hundreds of megabytes.
+    enableMemPattern: false,
     // Threads that spin between layers would take the cores from the frames being decoded beside them.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });

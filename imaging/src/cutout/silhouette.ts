@@ -1,5 +1,5 @@
-import { blurred, type Plane } from '../raster/picture.ts';
-import { distanceTo, maskWhere, meanOver, piecesOf, withoutHoles } from '../raster/regions.ts';
+import type { Plane } from '../raster/picture.ts';
+import { distanceTo, maskWhere, meanOver, piecesOf } from '../raster/regions.ts';
 
 /** What each model believes, from 0 to 255, on one grid of square pixels round the car. */
 export type Beliefs = { finder: Plane; cutter: Plane };
@@ -17,14 +17,15 @@ const ARM_LENGTH = 0.05;
 
 function largestPiece(mask: Plane) {
   const data = new Uint8Array(mask.data.length);
-  const pixels = piecesOf(mask)[0]?.pixels ?? [];
-  for (const i of pixels) data[i] = 1;
-  return { ...mask, data, pixels, area: pixels.length };
+  const [largest, ...others] = piecesOf(mask);
+  const pixels = largest?.pixels ?? new Int32Array();
+  for (let k = 0; k < pixels.length; k++) data[pixels[k]!] = 1;
+  return { ...mask, data, others, area: pixels.length };
 }
 
 /** The largest thick part of a mask. */
-export function bodyOf(mask: Plane) {
-  const radius = BODY_RADIUS * Math.sqrt(largestPiece(mask).area);
+export function bodyOf(mask: Plane, area = largestPiece(mask).area) {
+  const radius = BODY_RADIUS * Math.sqrt(area);
   const depth = distanceTo(mask, 0);
   const fromCore = distanceTo(largestPiece(maskWhere(mask, (i) => depth[i]! > radius)), 1);
   return largestPiece(maskWhere(mask, (i) => mask.data[i] && fromCore[i]! <= radius + 1));
@@ -32,7 +33,7 @@ export function bodyOf(mask: Plane) {
 
 /** The cutter sees through windows and chrome. Where the finder is sure of such a gap, it is car. */
 function mended({ finder, cutter }: Beliefs) {
-  const belief = Float32Array.from(cutter.data);
+  const belief = new Uint8Array(cutter.data);
   for (const gap of piecesOf(maskWhere(cutter, (i) => belief[i]! < 128 && finder.data[i]! > 200))) {
     let [enclosed, open] = [0, 0];
     for (const i of gap.pixels) {
@@ -59,14 +60,14 @@ function boxOf(pixels: Iterable<number>, width: number) {
 }
 
 /** One solid car, without what touches it from behind. Its edge is where the result crosses 127.5. */
-export function silhouetteOf(beliefs: Beliefs): Plane<Float32Array> {
+export function silhouetteOf(beliefs: Beliefs): Plane {
   const { width, height } = beliefs.cutter;
   const belief = mended(beliefs);
   const believed = () => largestPiece(maskWhere(beliefs.cutter, (i) => belief[i]! >= 128));
   const subject = believed();
-  const body = bodyOf(subject);
+  const body = bodyOf(subject, subject.area);
   const size = Math.sqrt(body.area);
-  const fromBody = distanceTo(withoutHoles(body), 1);
+  const fromBody = distanceTo(body, 1);
 
   const roof = new Int32Array(width).fill(-1);
   const sill = new Int32Array(width).fill(-1);
@@ -78,9 +79,10 @@ export function silhouetteOf(beliefs: Beliefs): Plane<Float32Array> {
   const isAbove = (i: number) => Math.floor(i / width) < roof[i % width]!;
   const isWithin = (i: number) => !isAbove(i) && i / width < sill[i % width]!;
 
-  const whole = boxOf(body.pixels, width);
+  const whole = boxOf([body.data.indexOf(1), body.data.lastIndexOf(1)], width);
   const reachAt = (i: number) => {
     if (isAbove(i)) return ROOF_REACH;
+    if (isWithin(i)) return Infinity;
     return i / width > whole.top + 0.6 * whole.height ? FLOOR_REACH : SIDE_REACH;
   };
   const isLikeMirror = (pixels: Int32Array) => {
@@ -96,19 +98,26 @@ export function silhouetteOf(beliefs: Beliefs): Plane<Float32Array> {
 
   // The rim is left out, or one long sliver would join a mirror to the lettering behind the roof.
   const rim = 0.012 * size;
-  const clutter = maskWhere(subject, () => false);
+  const clutter = { width, height, data: new Uint8Array(belief.length) };
   for (const { pixels } of piecesOf(maskWhere(subject, (i) => subject.data[i] && fromBody[i]! > rim))) {
     const reachesFar = pixels.filter((i) => fromBody[i]! > size * reachAt(i));
     // An aerial reaches far too, but has next to no area.
     if (reachesFar.length > 0.0003 * body.area && !isLikeMirror(pixels))
       for (const i of pixels) clutter.data[i] = 1;
   }
-  const fromClutter = distanceTo(clutter, 1);
-  for (let i = 0; i < belief.length; i++) if (fromBody[i]! > 0 && fromClutter[i]! <= 1.5 * rim) belief[i] = 0;
+  const hasClutter = clutter.data.includes(1);
+  if (hasClutter) {
+    const fromClutter = distanceTo(clutter, 1);
+    for (let i = 0; i < belief.length; i++)
+      if (fromBody[i]! > 0 && fromClutter[i]! <= 1.5 * rim) belief[i] = 0;
+  }
 
-  for (const { pixels } of piecesOf(maskWhere(subject, (i) => belief[i]! >= 128 && !subject.data[i]))) {
+  const mirrors = subject.others.filter(
+    ({ pixels }) => pixels.length > 0.002 * body.area && isLikeMirror(pixels),
+  );
+  for (const { pixels } of mirrors) {
     const gap = pixels.reduce((least, i) => Math.min(least, fromBody[i]!), Infinity);
-    if (gap > ARM_LENGTH * size || pixels.length < 0.002 * body.area || !isLikeMirror(pixels)) continue;
+    if (gap > ARM_LENGTH * size) continue;
     const mirror = new Set(pixels);
     distanceTo(
       maskWhere(subject, (i) => mirror.has(i)),
@@ -118,16 +127,20 @@ export function silhouetteOf(beliefs: Beliefs): Plane<Float32Array> {
     });
   }
 
-  const car = believed();
+  const car = hasClutter || mirrors.length > 0 ? believed() : subject;
   for (const { pixels, touchesBorder } of piecesOf(car, 0)) {
     if (touchesBorder) continue;
     const isGapUnderRail = pixels.length > 12 && !pixels.some(isWithin) && meanOver(belief, pixels) < 70;
     if (!isGapUnderRail) for (const i of pixels) car.data[i] = 1;
   }
-  const [outside, inside] = [distanceTo(car, 1), distanceTo(car, 0)];
-  for (let i = 0; i < belief.length; i++) {
-    if (outside[i]! > 2) belief[i] = 0;
-    else if (inside[i]! > 2) belief[i] = 255;
+  // Only along the car's edge does the belief stay, since it says where within a pixel the edge runs.
+  const isCar = car.data;
+  for (let i = 0, far = 2 * width; i < belief.length; i++) {
+    const isEdge =
+      i >= far &&
+      i + far < belief.length &&
+      (isCar[i - 2] !== isCar[i + 2] || isCar[i - far] !== isCar[i + far]);
+    if (!isEdge || belief[i]! >> 7 !== isCar[i]) belief[i] = 255 * isCar[i]!;
   }
-  return blurred({ data: belief, width, height }, 1);
+  return { data: belief, width, height };
 }

@@ -2,7 +2,7 @@ import { clamp, type Size } from '@lotlap/domain/geometry';
 import { openPhoto, type Photo } from '../intake/photo.ts';
 import { chain, mapPoints, toFractions, toPixels } from '../raster/affine.ts';
 import { areaOf, boundsOf, fillPaths, regionAround, tracePaths } from '../raster/paths.ts';
-import { blurred, type Plane, type Region, samplePlane, stretched, toRgb } from '../raster/picture.ts';
+import { type Plane, type Region, samplePlane, stretched, toRgb } from '../raster/picture.ts';
 import { maskWhere } from '../raster/regions.ts';
 import { describeFrame } from './describe.ts';
 import { detailOf, outlineOf, regionToPhoto } from './outline.ts';
@@ -13,7 +13,7 @@ type Belief = Plane<Float32Array>;
 
 const FINDER_SIZE = { width: 320, height: 320 };
 /** The cutter's time is in proportion to its area, counted in blocks of 64 × 64 pixels. */
-const CUTTER_BLOCKS = 72;
+const CUTTER_BLOCKS = 56;
 /** Room round the finder's car, as a share of the car's size. */
 const MARGIN = 0.11;
 /** A subject that fills less of the photo than this is not the car being shot. */
@@ -21,13 +21,26 @@ const MIN_CAR_SHARE = 0.015;
 
 export const finderInput = (preview: Photo) => toRgb(stretched(openPhoto(preview), FINDER_SIZE));
 
-function bodyOutline(belief: Belief) {
-  const [path] = tracePaths(blurred(bodyOf(maskWhere(belief, (i) => belief.data[i]! > 0.15)), 0), 0.5);
-  return path && mapPoints(toFractions(belief), path);
+/** Coarse, and in fractions of the belief's own picture. */
+function bodyOutline(belief: Belief, level: number) {
+  const step = belief.width / 160;
+  const grid = { width: 160, height: Math.round(belief.height / step) };
+  const [path] = tracePaths(
+    bodyOf(
+      maskWhere(
+        grid,
+        (i) =>
+          samplePlane(belief, ((i % grid.width) + 0.5) * step, (Math.floor(i / grid.width) + 0.5) * step) >
+          level,
+      ),
+    ),
+    0.5,
+  );
+  return path && mapPoints(toFractions(grid), path);
 }
 
 export function regionOfCar(photo: Size, found: Belief): Region {
-  const body = bodyOutline(found);
+  const body = bodyOutline(found, 0.15);
   // A finder that is sure of little, or of scattered things, may have seen only a windscreen or a door.
   const believed = found.data.reduce((sum, belief) => sum + belief) / found.data.length;
   if (!body || areaOf(body) < Math.max(3 * MIN_CAR_SHARE, 0.7 * believed))
@@ -38,7 +51,7 @@ export function regionOfCar(photo: Size, found: Belief): Region {
 
 /** A larger region if the car runs out of this one, as it does when the finder saw only a part. */
 export function widenedRegion(photo: Size, region: Region, belief: Belief) {
-  const body = bodyOutline(belief) ?? [];
+  const body = bodyOutline(belief, 0.3) ?? [];
   const leaving = body.filter(
     ({ x, y }) =>
       (x < 0.01 && region.left > 0) ||

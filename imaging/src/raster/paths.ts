@@ -32,7 +32,7 @@ export function regionAround({ x, y, width, height }: Rect, margin: number, pict
 }
 
 /** The lines along which a plane crosses `level`, to a fraction of a pixel. The largest comes first. */
-export function tracePaths({ data, width, height }: Plane<Float32Array>, level: number): Path[] {
+export function tracePaths({ data, width, height }: Plane, level: number): Path[] {
   const valueAt = (x: number, y: number) =>
     x < 0 || y < 0 || x >= width || y >= height ? -Infinity : data[y * width + x]!;
   const traced = new Uint8Array(data.length);

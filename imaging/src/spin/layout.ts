@@ -48,8 +48,11 @@ function usableOutlines(frames: LapFrame[]) {
   return whole.filter(Boolean).length > frames.length / 2 ? whole : outlines;
 }
 
+/** As many pixels as the photo has across the view, but enough for HD where the photo is that large. */
+const widthPxOf = (view: Rect, photo: Size, most: number) =>
+  clamp(view.width * Math.max(photo.width, photo.height), Math.min(most, MIN_WIDTH_PX), most);
+
 function studioLayout(stages: Affine[], car: Rect, photo: Size): Layout {
-  const long = Math.max(photo.width, photo.height);
   const aspect = clamp(photo.width / photo.height, 4 / 3, 16 / 9);
   const width = Math.max(car.width / FILL.width, (car.height / FILL.height) * aspect);
   const height = width / aspect;
@@ -59,7 +62,7 @@ function studioLayout(stages: Affine[], car: Rect, photo: Size): Layout {
     width,
     height,
   };
-  const widthPx = clamp(width * long, Math.min(long, MIN_WIDTH_PX), long);
+  const widthPx = widthPxOf(view, photo, Math.max(photo.width, photo.height));
   return {
     width: widthPx,
     height: widthPx / aspect,
@@ -72,21 +75,21 @@ function lotLayout(frames: LapFrame[], stages: Affine[], car: Rect, photo: Size)
   const aspect = photo.width / photo.height;
   const lensHeight = median(stages.map((stage) => mapPoints(stage, [{ x: 0.5, y: 0.5 }])[0]!.y));
   const tightest = 1.06 * Math.max(car.width, car.height * aspect);
-  const viewOf = (width: number): Rect => {
+  const viewOf = (slack: number): Rect => {
+    const width = tightest + slack * Math.max(0, 1 - tightest);
     const height = width / aspect;
     const y = clamp(lensHeight - height / 2, car.y + 1.03 * car.height - height, car.y - 0.03 * car.height);
     return { x: car.x + (car.width - width) / 2, y, width, height };
   };
-  const toPhotos = (slack: number) => {
-    const view = into(viewOf(tightest + slack * Math.max(0, 1 - tightest)));
-    return stages.map((stage) => invert(chain(stage, view)));
-  };
-  const transforms = toPhotos(mostThat((slack) => toPhotos(slack).every(fillsPicture))).map((wanted, i) => {
+  const toPhotos = (view: Rect) => stages.map((stage) => invert(chain(stage, into(view))));
+  const view = viewOf(mostThat((slack) => toPhotos(viewOf(slack)).every(fillsPicture)));
+  const transforms = toPhotos(view).map((wanted, i) => {
     const unmoved = invert(centred(frames[i]!.facts, photo, Math.max));
     const eased = (share: number) => unmoved.map((term, k) => term + (wanted[k]! - term) * share) as Affine;
     return invert(eased(mostThat((share) => fillsPicture(eased(share)))));
   });
-  return { ...photo, transforms };
+  const width = widthPxOf(view, photo, photo.width);
+  return { width, height: width / aspect, transforms };
 }
 
 function uncroppedLayout({ frames, aligned, backgroundMode }: Lap): Layout {

@@ -5,6 +5,8 @@ import { secondOpinions } from './neighbours.ts';
 import { borderShare, fragmentsIn, outlineIn } from './shape.ts';
 
 const MIN_CONFIDENCE = 0.3;
+/** Below this the models saw different things, so the outline may be only a part of the car. */
+const SURE_CONFIDENCE = 0.6;
 const MAX_BORDER_SHARE = 0.015;
 const MIN_SHARPNESS = 0.26;
 /** Of the lap's median sharpness. */
@@ -22,6 +24,7 @@ export function reviewLap(lap: (FrameFacts | null)[]): (FrameFault | null)[] {
     if (!car || car.confidence < MIN_CONFIDENCE) return 'no_car';
     if (borderShare(outlineIn(facts)!) > MAX_BORDER_SHARE) return 'cut_off';
     if (car.sharpness < Math.max(MIN_SHARPNESS, MIN_RELATIVE_SHARPNESS * usualSharpness)) return 'blurred';
-    return isFragment[i] || (opinions[i]?.dissent ?? 0) > MAX_DISSENT ? 'odd_outline' : null;
+    const isOdd = isFragment[i] || car.confidence < SURE_CONFIDENCE || (opinions[i]?.dissent ?? 0) > MAX_DISSENT;
+    return isOdd ? 'odd_outline' : null;
   });
 }

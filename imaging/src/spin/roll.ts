@@ -9,7 +9,7 @@ import { toStandard } from './shape.ts';
 const DIRECTIONS = times(48, (k) => ({ x: Math.cos((k * Math.PI) / 24), y: Math.sin((k * Math.PI) / 24) }));
 /** How much a level frame seems to be turned against its neighbours in a lap of 36, from its shape alone. */
 const SHAPE_NOISE = toRadians(1.1);
-const MAX_TWIST = toRadians(14);
+const MAX_TWIST = toRadians(24);
 
 /** The outline's furthest point in each direction. */
 function extremesOf(path: Path) {

@@ -23,7 +23,8 @@ export function fragmentsIn(lap: (FrameFacts | null)[]) {
   const reach = Math.ceil(lap.length / 9);
   return areas.map((area, i) => {
     const near = times(2 * reach + 1, (k) => areas[wrap(i + k - reach, lap.length)] || []).flat();
-    return area !== null && area < 0.42 * quantile(near, 0.6);
+    // A whole car shot from further off is small too, but then the models agree on it.
+    return area !== null && (lap[i]!.car?.confidence ?? 0) < 0.9 && area < 0.55 * quantile(near, 0.6);
   });
 }
 

@@ -3,18 +3,18 @@ import type { Region, Rgb } from '../raster/picture.ts';
 
 const PHASES = 64;
 
-/** Catmull-Rom weights in 256ths for each phase. Bilinear sampling would soften the scratches that shoppers zoom to. */
+/** Catmull-Rom weights in 128ths for each phase. Bilinear sampling would soften the scratches that shoppers zoom to. */
 const WEIGHTS = new Int32Array(PHASES * 4);
 for (let phase = 0; phase < PHASES; phase++) {
   const t = phase / PHASES;
   const [before, next, after] = [-t * (1 - t) ** 2, t * (1 + 4 * t - 3 * t * t), -t * t * (1 - t)].map(
-    (weight) => Math.round(128 * weight),
+    (weight) => Math.round(64 * weight),
   ) as [number, number, number];
-  WEIGHTS.set([before, 256 - before - next - after, next, after], phase * 4);
+  WEIGHTS.set([before, 128 - before - next - after, next, after], phase * 4);
 }
 
 /** Pixels that a source needs round what is drawn from it. */
-export const SOURCE_BORDER = 2;
+export const SOURCE_BORDER = 3;
 
 export type Layer = {
   source: Rgb;
@@ -30,37 +30,54 @@ export type Layer = {
 
 function drawRow(canvas: Rgb, { source, toSource, tones, region, cover }: Layer, row: number) {
   const [a, b, c, d, e, f] = toSource;
-  const { data: from } = source;
+  const from = new DataView(source.data.buffer, source.data.byteOffset, source.data.length);
   const { data: to } = canvas;
   const stride = source.width * 3;
   const [x, y] = [region.left + 0.5, region.top + row + 0.5];
   const startU = (a * x + b * y + c - 0.5) * PHASES + 0.5;
   const startV = (d * x + e * y + f - 0.5) * PHASES + 0.5;
-  const [lastU, lastV] = [(source.width - 2) * PHASES - 1, (source.height - 2) * PHASES - 1];
+  const [lastU, lastV] = [(source.width - 3) * PHASES - 1, (source.height - 2) * PHASES - 1];
   const width = region.width | 0;
+  const [stepU, stepV] = [a * PHASES, d * PHASES];
+  // Red and blue are weighed together, as the two halves of one integer. The lift keeps each half above zero.
+  const ends = 0xff00ff;
+  const middle = 0xff00;
+  const lift = 8192;
+  const { imul } = Math;
+  const weights = WEIGHTS;
   let out = (((region.top + row) * canvas.width + region.left) * 3) | 0;
   for (let column = 0; column < width; column++, out += 3) {
     const opacity = cover ? cover[row * width + column]! : 255;
     if (opacity === 0) continue;
-    const u = Math.min(Math.max((startU + a * PHASES * column) | 0, PHASES), lastU | 0);
-    const v = Math.min(Math.max((startV + d * PHASES * column) | 0, PHASES), lastV | 0);
+    const u = Math.min(Math.max((startU + stepU * column) | 0, PHASES), lastU | 0);
+    const v = Math.min(Math.max((startV + stepV * column) | 0, PHASES), lastV | 0);
     const across = (u & 63) * 4;
-    const w0 = WEIGHTS[across]!;
-    const w1 = WEIGHTS[across + 1]!;
-    const w2 = WEIGHTS[across + 2]!;
-    const w3 = WEIGHTS[across + 3]!;
-    let red = 32768;
-    let green = 32768;
-    let blue = 32768;
-    for (
-      let k = 0, i = (((v >> 6) - 1) * stride + ((u >> 6) - 1) * 3) | 0;
-      k < 4;
-      k++, i = (i + stride) | 0
-    ) {
-      const weight = WEIGHTS[(v & 63) * 4 + k]!;
-      red = (red + Math.imul(weight, weigh(from, i, w0, w1, w2, w3))) | 0;
-      green = (green + Math.imul(weight, weigh(from, i + 1, w0, w1, w2, w3))) | 0;
-      blue = (blue + Math.imul(weight, weigh(from, i + 2, w0, w1, w2, w3))) | 0;
+    const w0 = weights[across]!;
+    const w1 = weights[across + 1]!;
+    const w2 = weights[across + 2]!;
+    const w3 = weights[across + 3]!;
+    let red = -128 * lift;
+    let green = 0;
+    let blue = red;
+    let i = (((v >> 6) - 1) * stride + ((u >> 6) - 1) * 3) | 0;
+    for (let k = 0; k < 4; k++, i = (i + stride) | 0) {
+      const weight = weights[(v & 63) * 4 + k]!;
+      const p0 = from.getInt32(i, true);
+      const p1 = from.getInt32(i + 3, true);
+      const p2 = from.getInt32(i + 6, true);
+      const p3 = from.getInt32(i + 9, true);
+      const pair =
+        (imul(p0 & ends, w0) +
+          imul(p1 & ends, w1) +
+          imul(p2 & ends, w2) +
+          imul(p3 & ends, w3) +
+          lift * 0x10001) |
+        0;
+      const lone =
+        (imul(p0 & middle, w0) + imul(p1 & middle, w1) + imul(p2 & middle, w2) + imul(p3 & middle, w3)) >> 8;
+      red = (red + imul(weight, pair & 0xffff)) | 0;
+      green = (green + imul(weight, lone)) | 0;
+      blue = (blue + imul(weight, pair >>> 16)) | 0;
     }
     to[out] = over(tones[level(red)]!, to[out]!, opacity);
     to[out + 1] = over(tones[256 + level(green)]!, to[out + 1]!, opacity);
@@ -68,13 +85,7 @@ function drawRow(canvas: Rgb, { source, toSource, tones, region, cover }: Layer,
   }
 }
 
-const weigh = (bytes: Uint8Array, i: number, w0: number, w1: number, w2: number, w3: number) =>
-  (Math.imul(bytes[i]!, w0) +
-    Math.imul(bytes[i + 3]!, w1) +
-    Math.imul(bytes[i + 6]!, w2) +
-    Math.imul(bytes[i + 9]!, w3)) |
-  0;
-const level = (total: number) => Math.min(Math.max(total >> 16, 0), 255);
+const level = (total: number) => Math.min(Math.max((total + 8192) >> 14, 0), 255);
 const over = (top: number, under: number, opacity: number) =>
   opacity === 255 ? top : ((top * opacity + under * (255 - opacity) + 127) / 255) | 0;
 
