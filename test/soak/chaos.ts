@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { until } from '@lotlap/dev/client';
 import type { Cluster } from '../support/cluster.ts';
 
-/** Runs one API and two workers, and once begun harms one of them every 10 to 25 s. */
+/** Runs one API and two workers, and once begun harms one of them every 8 to 20 s. */
 export async function startChaos({ startApi, startWorker, sql }: Cluster) {
   const tally = { workersKilled: 0, apisKilled: 0, connectionCuts: 0, slowestResumeSeconds: 0 };
   let api = await startApi();
@@ -51,7 +51,7 @@ export async function startChaos({ startApi, startWorker, sql }: Cluster) {
 
   async function harm() {
     for (let turn = 0; !calming; turn++) {
-      await sleep(randomInt(10_000, 25_000));
+      await sleep(randomInt(8000, 20_000));
       await faults[turn % faults.length]!();
     }
   }

@@ -11,6 +11,7 @@ import { openCluster } from '../support/cluster.ts';
 import { newCar } from '../support/seed.ts';
 import { keysIn } from '../support/storage.ts';
 import { startChaos } from './chaos.ts';
+import { paintModels } from './paint-models.ts';
 
 /* Takes cars through their whole life while processes are killed and connections cut. */
 
@@ -20,7 +21,7 @@ const ANGLES = 24;
 const STEP_LIMIT_MS = 10 * 60_000;
 
 const photos = await Promise.all(sampleLap.map(({ path }) => sharp(path).resize(640).jpeg().toBuffer()));
-const cluster = await openCluster();
+const cluster = await openCluster({ MODELS_DIR: await paintModels() });
 const chaos = await startChaos(cluster);
 const { api, call } = await cluster.addDealer();
 const filesAtStart = await keysIn(cluster.services.storage);
