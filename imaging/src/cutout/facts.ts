@@ -6,7 +6,7 @@ export const FORMAT_VERSION = 1;
 /** x, y, x, y … in fractions of the upright photo. */
 type StoredPath = number[];
 
-export type CarFacts = {
+type CarFacts = {
   /** Coarse, and without holes. */
   outline: StoredPath;
   /** From 0 to 1: how far the two models agree that this is the photo's subject. */

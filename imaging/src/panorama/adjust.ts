@@ -6,7 +6,7 @@ import { axesOf, type Camera, type Place, rayThrough } from './camera.ts';
 import { gripped, type Match } from './match.ts';
 
 /** What the phone reported, and how many degrees it may be out. */
-export type Hint = { camera: Camera; doubt: number };
+type Hint = { camera: Camera; doubt: number };
 
 const ANGLES = ['yaw', 'pitch', 'roll'] as const;
 const ROUNDS = 10;

@@ -6,7 +6,7 @@ export type Camera = { yaw: number; pitch: number; roll: number; focal: number }
 
 /** x is right, y is down and z is ahead. */
 export type Vector = [number, number, number];
-export type Axes = { right: Vector; down: Vector; ahead: Vector; focal: number };
+type Axes = { right: Vector; down: Vector; ahead: Vector; focal: number };
 
 /** A place on the sphere in degrees: x is the yaw, and y the angle below the horizon. */
 export type Place = Point;

@@ -11,6 +11,8 @@ import { type Grey, reachOf } from './view.ts';
 export const SEAM_DENSITY = 4;
 const MOVE_PRICES = [0, 1.5, 5];
 const UNSHOWN_PRICE = 400;
+/** A larger step in colour is one thing seen against another, and no difference in exposure. */
+const MAX_STEP = 45;
 
 function draftOf(sector: Sector) {
   const { window } = sector;
@@ -103,7 +105,8 @@ export function cutSeam(sector: Sector, gains: number[][]): Seam {
   // The median leaves out an edge that misses its other half, which would otherwise be smeared sideways.
   const step = Float32Array.from({ length: 3 * height }, (_, i) => {
     const rows = times(13, (k) => Math.min(bottom, Math.max(top, Math.floor(i / 3) + k - 6)));
-    return median(rows.map((y) => stepAt(y * width + route[y]!, i % 3)));
+    const steps = rows.map((y) => stepAt(y * width + route[y]!, i % 3));
+    return median(steps.filter((levels) => Math.abs(levels) < MAX_STEP)) || 0;
   });
   const angleOf = (row: number) => sector.window.y + (row + 0.5) / SEAM_DENSITY;
   return {

@@ -11,7 +11,7 @@ const COLUMNS = 48;
 /** How far an outline may stray from its neighbours' by turning alone, in a lap of 36. A car is about 4 high. */
 const SLACK = 0.16;
 
-export type SecondOpinion = {
+type SecondOpinion = {
   /** The area that the outline has and both neighbours lack, or the reverse, as a share of its own. */
   dissent: number;
   /** Whether the outline strays at all, if only by a bump on the roof. */

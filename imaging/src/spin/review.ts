@@ -24,7 +24,8 @@ export function reviewLap(lap: (FrameFacts | null)[]): (FrameFault | null)[] {
     if (!car || car.confidence < MIN_CONFIDENCE) return 'no_car';
     if (borderShare(outlineIn(facts)!) > MAX_BORDER_SHARE) return 'cut_off';
     if (car.sharpness < Math.max(MIN_SHARPNESS, MIN_RELATIVE_SHARPNESS * usualSharpness)) return 'blurred';
-    const isOdd = isFragment[i] || car.confidence < SURE_CONFIDENCE || (opinions[i]?.dissent ?? 0) > MAX_DISSENT;
+    const isOdd =
+      isFragment[i] || car.confidence < SURE_CONFIDENCE || (opinions[i]?.dissent ?? 0) > MAX_DISSENT;
     return isOdd ? 'odd_outline' : null;
   });
 }

@@ -16,7 +16,7 @@ for (let phase = 0; phase < PHASES; phase++) {
 /** Pixels that a source needs round what is drawn from it. */
 export const SOURCE_BORDER = 3;
 
-export type Layer = {
+type Layer = {
   source: Rgb;
   /** From the canvas's pixels to the source's. */
   toSource: Affine;
