@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { timeSchema } from './fields.ts';
 import { hotspotSchema } from './hotspot.ts';
 import { bandSchema } from './panorama.ts';
+import { BACKGROUND_MODES } from './spin.ts';
 import { vehicleFactsSchema } from './vehicle.ts';
 
 const levelSchema = z.object({
@@ -37,6 +38,7 @@ export const manifestSchema = z.object({
   spin: z.object({
     width: z.int(),
     height: z.int(),
+    backgroundMode: z.enum(BACKGROUND_MODES),
     /** A JPEG of the front three-quarter view, for link previews. */
     posterUrl: z.string(),
     /** `url` is at most 1920 pixels wide and `smallUrl` at most 640. */

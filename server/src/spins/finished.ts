@@ -7,7 +7,13 @@ import type { Storage } from '../storage/storage.ts';
 export function setOf(spin?: SpinRow): SpinSet | null {
   if (!spin?.picturesBundle || !spin.layout) return null;
   const { width, height, transforms } = spin.layout;
-  return { bundle: spin.picturesBundle, width, height, count: transforms.length };
+  return {
+    bundle: spin.picturesBundle,
+    width,
+    height,
+    count: transforms.length,
+    backgroundMode: spin.backgroundMode,
+  };
 }
 
 /** Refuses with the step that is still missing. A vehicle that may be published always has pictures. */
@@ -16,7 +22,10 @@ export function requireFinished(vehicle: VehicleRow, spin?: SpinRow) {
   return { set: setOf(spin)!, transforms: spin!.layout!.transforms, resolution: spin!.maxResolution };
 }
 
-export function framesIn(storage: Storage, { bundle, ...shape }: SpinSet): SpinFrames {
+export function framesIn(
+  storage: Storage,
+  { bundle, ...shape }: Omit<SpinSet, 'backgroundMode'>,
+): SpinFrames {
   const reader = (name: (index: number) => string) => (index: number) =>
     storage.read(keyOf(bundle, name(index)));
   return {

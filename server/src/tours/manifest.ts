@@ -6,10 +6,11 @@ import { tilePath } from '../media/reader.ts';
 import type { LiveTour } from './live.ts';
 
 export function spinManifest(link: MediaLink, set: SpinSet, resolution: Resolution): Manifest['spin'] {
-  const { bundle, count, width, height } = set;
+  const { bundle, count, width, height, backgroundMode } = set;
   return {
     width,
     height,
+    backgroundMode,
     posterUrl: link(bundle, FILES.large(heroIndex(count))),
     frames: Array.from({ length: count }, (_, index) => ({
       index,

@@ -5,6 +5,7 @@ import { element } from '../dom.ts';
 import { startDrawing } from '../stage/canvas.ts';
 import type { Move, View } from '../stage/view.ts';
 import { Frames } from './frames.ts';
+import { surroundOf } from './surround.ts';
 import { createTiles } from './tiles.ts';
 import { visibleTiles } from './visible-tiles.ts';
 
@@ -24,6 +25,7 @@ export class SpinView implements View {
   private readonly frames: Frames;
   private readonly tiles: ReturnType<typeof createTiles>;
   private size: Size = { width: 1, height: 1 };
+  private surround?: ReturnType<typeof surroundOf>;
   private turnedDeg: number;
   /** The point of the picture at the middle of the stage, in fractions. */
   private centre = MIDDLE;
@@ -109,6 +111,10 @@ export class SpinView implements View {
     const { frame, place } = this;
     const paint = startDrawing(this.element, this.size);
     const whole = this.frames.best(frame);
+    if (whole && this.spin.backgroundMode === 'custom') {
+      this.surround ??= surroundOf(whole);
+      for (const gap of this.surround(place)) paint(gap.edge, gap);
+    }
     if (whole) paint(whole, place);
     if (this.zoom === 1) return;
     for (const { picture, width, height, ...corner } of this.tiles.of(frame)) {

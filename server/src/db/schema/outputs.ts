@@ -1,4 +1,5 @@
 import {
+  type BackgroundMode,
   type Band,
   RENDER_FORMATS,
   RENDER_STATES,
@@ -15,7 +16,7 @@ import { bundle } from './media.ts';
 import { vehicleId } from './vehicles.ts';
 
 /** A finished spin's pictures. */
-export type SpinSet = Size & { bundle: string; count: number };
+export type SpinSet = Size & { bundle: string; count: number; backgroundMode: BackgroundMode };
 
 export type TourContent = {
   spin: SpinSet;
