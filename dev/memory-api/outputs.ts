@@ -19,11 +19,12 @@ import { find, newId, now, type Store, take } from './store.ts';
 /** Nothing is sent anywhere: each delivery turns to `sent` on a timer. */
 export function deliver({ targets, deliveries, later }: Store, vehicleId: string, event: DeliveryEvent) {
   const version = (deliveries.find((each) => each.vehicleId === vehicleId)?.version ?? 0) + 1;
-  for (const { id: targetId, host } of targets.filter(({ enabled }) => enabled)) {
+  for (const { id: targetId, protocol, host } of targets.filter(({ enabled }) => enabled)) {
     const delivery: Delivery = {
       id: newId(),
       vehicleId,
       targetId,
+      protocol,
       host,
       event,
       version,

@@ -44,7 +44,7 @@ export const deliverySchema = z.object({
   id: idSchema,
   vehicleId: idSchema,
   targetId: idSchema,
-  host: z.string(),
+  ...remoteSchema.pick({ protocol: true, host: true }).shape,
   event: z.enum(DELIVERY_EVENTS),
   version: z.int(),
   state: z.enum(DELIVERY_STATES),

@@ -109,7 +109,7 @@ export const vehicleQuerySchema = z.object({
   search: line('Search', 100).optional(),
   status: z.preprocess((value) => value || undefined, z.enum(VEHICLE_STATUSES).optional()).optional(),
   /** From 1. Newest vehicles come first. */
-  page: z.coerce.number().int().min(1).max(100_000).optional(),
+  page: z.coerce.number().int().min(1, 'page counts from 1').max(100_000).optional(),
 });
 export type VehicleQuery = z.infer<typeof vehicleQuerySchema>;
 

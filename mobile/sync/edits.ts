@@ -6,11 +6,12 @@ import {
   requirePanoramaShape,
   type SpinSettings,
   stockTakenMessage,
+  type Vehicle,
   type VehicleChanges,
   type VehicleFields,
 } from '@lotlap/domain';
 import type { Photo } from '@/device/types';
-import { type Change, type Entry, type FrameFacts, setsFacts } from './changes';
+import { type Change, type Entry, type FrameFacts, isFrame, setsFacts } from './changes';
 import type { Lot } from './lot';
 
 /** How long a form waits to hear that its stock number is free. After that, a refusal pauses the vehicle. */
@@ -90,6 +91,19 @@ export function createEdits(lot: Lot) {
 
     async editVehicle(id: string, fields: VehicleChanges) {
       if (Object.keys(fields).length > 0) await submitFacts(id, { type: 'editVehicle', fields });
+    },
+
+    /** For a vehicle that never reached the server, because the inventory already had that car. */
+    async mergeInto(id: string, twin: Vehicle) {
+      const { angleCount, unsent } = vehicleOf(id);
+      const shotSpin = unsent.some(({ change }) => isFrame(change, 'exterior'));
+      if (shotSpin && angleCount !== twin.angleCount)
+        await lot.submit(twin.id, { type: 'editVehicle', fields: { angleCount } });
+      await outbox.handOver(
+        unsent.filter(({ change }) => !setsFacts(change)),
+        twin.id,
+      );
+      await outbox.discard(outbox.of(id));
     },
 
     deleteVehicle: (id: string) => lot.submit(id, { type: 'deleteVehicle' }),

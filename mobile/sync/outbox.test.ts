@@ -159,6 +159,26 @@ test('a stock number in use is refused at once when online, and nothing is left 
   expect(phone.lot.all()).toHaveLength(1);
 });
 
+test('a car shot offline, which the feed had already brought, merges into that one', async () => {
+  const twin = await finish(dealership.api.vehicles.create({ ...CAR, stockNo: 'B2', angleCount: 36 }));
+  phone.setSignal({ connected: false });
+  const local = await phone.edits.addVehicle({ ...CAR, stockNo: 'B2' }, 24);
+  await phone.shoot(local, 3, 'shot offline');
+  phone.setSignal({ connected: true });
+  await pass();
+
+  await finish(phone.edits.mergeInto(local, twin));
+  expect(await dealership.onServer(twin.id)).toMatchObject({
+    angleCount: 24,
+    frames: [{ remoteKey: 'shot offline' }],
+  });
+  expect([phone.lot.vehicle(local), await dealership.onServer(local), phone.lot.outbox.entries]).toEqual([
+    null,
+    null,
+    [],
+  ]);
+});
+
 test('a late 409 pauses that vehicle alone, until it has another stock number', async () => {
   await finish(dealership.api.vehicles.create({ ...CAR, stockNo: 'B2' }));
   phone.setSignal({ connected: false });

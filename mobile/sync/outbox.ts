@@ -90,6 +90,16 @@ export class Outbox extends Observable {
     return this.revise(entry, { change, failures: 0, retryAt: 0, problem: null });
   }
 
+  /** Gives entries that are not being sent to another vehicle. Each is rewritten in place, so none can be lost. */
+  async handOver(entries: Entry[], vehicleId: string) {
+    for (const entry of entries) {
+      const moved = { ...entry, vehicleId, queuedAt: ++this.lastQueuedAt };
+      await this.parts.records.set(moved.id, moved);
+      this.replace(entry, null);
+      await this.admit(moved);
+    }
+  }
+
   async discard(entries: Entry[]) {
     for (const entry of entries) {
       this.transfers.get(entry.id)?.abort();

@@ -52,6 +52,26 @@ test('acceptance check 2, VIN validation: 16 characters block the save, and unti
   expect(stored).toMatchObject({ vin: CAR.VIN, mileage: 12_345, status: 'draft', angleCount: 36 });
 });
 
+test('a car added offline, which the inventory already has, can be merged into that one', async () => {
+  const { dealer, phone } = await signedIn();
+  await phone.see(/No vehicles yet/);
+  await phone.context.setOffline(true);
+  const twin = await dealer.addVehicle({ stockNo: 'A1', vin: CAR.VIN });
+  await addVehicle(phone, {});
+  await phone.see('Draft');
+  await phone.context.setOffline(false);
+
+  await phone.button('Add my photos to it').click();
+  await phone.page.waitForURL(new RegExp(twin.id));
+  await phone.button('Back').click();
+  await phone.see('2025 Lotlap Sample');
+  await phone.text(/Honda/).waitFor({ state: 'detached' });
+  await phone.button('Add vehicle').click();
+  await phone.fill({ VIN: CAR.VIN });
+  await phone.see('This VIN is already in the inventory, as stock A1.');
+  expect((await dealer.api.vehicles.list({})).total).toBe(1);
+});
+
 test('a stock number taken while offline pauses the vehicle, and the form then refuses it too', async () => {
   const { dealer, phone } = await signedIn();
   await phone.see(/No vehicles yet/);
@@ -110,6 +130,27 @@ test('5,000 vehicles scroll by the page, and are found by stock number, VIN and 
   await phone.see('Stock L4321 · 0 photos');
   expect(await rows.count()).toBe(1);
 });
+
+test("another device's import is listed to its end with current statuses, and is found offline", async () => {
+  const { dealer, phone } = await signedIn();
+  await phone.see(/No vehicles yet/);
+  await dealer.seedVehicles(52);
+  await phone.button(/Stock L1 /).hover();
+  await until(async () => {
+    await phone.page.mouse.wheel(0, 3000);
+    return phone.button(/Stock L52 /).isVisible();
+  }, 60_000);
+  const [oldest] = (await dealer.api.vehicles.list({ search: 'L52' })).items;
+  await suite.server.sql(`update vehicles set status = 'failed' where id = $1`, [oldest.id]);
+  await phone
+    .button(/Stock L52 /)
+    .getByText('Failed')
+    .waitFor();
+
+  await phone.context.setOffline(true);
+  await phone.field('Search stock number or VIN').fill('L51');
+  await expect.poll(() => phone.button(/Stock L\d+/).count(), { timeout: 30_000 }).toBe(1);
+}, 180_000);
 
 test('acceptance check 10, delete: the vehicle leaves Inventory and its link shows "Tour unavailable"', async () => {
   let vehicle;

@@ -129,6 +129,18 @@ test("acceptance check 9: wrong credentials fail after three attempts with the s
   expect((await api.vehicles.get(car.id)).deliveryFailed).toBe(false);
 });
 
+test('deleting a duplicate leaves the files of the live car with that VIN', async () => {
+  const { root, login } = await localFtp();
+  await addTarget(login);
+  const twin = await addSampleVehicle('ready', { vin: car.vin });
+  await publish();
+  await publish(twin.id);
+  await api.vehicles.remove(twin.id);
+  await untilDelivered(server);
+  expect((await readdir(root)).sort()).toEqual(FILES.toSorted());
+  expect(JSON.parse(await readFile(join(root, `${car.vin}.json`))).url).toBe(car.tourUrl);
+});
+
 test('a stock number becomes neither a path nor a formula', async () => {
   const { root, login } = await localFtp();
   await addTarget({ ...login, path: 'in', photoName: '{stock}-{n}' });

@@ -8,12 +8,13 @@ import {
 } from '@lotlap/domain';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Segmented } from '@/components/Form/Segmented';
 import { TextField } from '@/components/Form/TextField';
 import { Cells, Column } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { toast } from '@/components/Toaster';
 import { useConfirm } from '@/context/ConfirmContext';
@@ -22,6 +23,7 @@ import { usePreferences } from '@/context/PreferencesContext';
 import { useAccount } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSameVin } from '@/hooks/useSameVin';
 import { changedFields } from '@/sync/edits';
 import type { LotVehicle } from '@/sync/lot';
 import { optionsOf } from '@/utils/options';
@@ -48,6 +50,7 @@ function VehicleForm({ title, vehicle, save, onSaved, children }: VehicleFormPro
     mode: 'onTouched',
     defaultValues: { ...typed, mileageUnit: vehicle?.mileageUnit ?? mileageUnit },
   });
+  const twin = useSameVin(useWatch({ control, name: 'vin' }), vehicle?.id);
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
   const saving = useAction(async (fields: VehicleFields) => {
@@ -86,6 +89,12 @@ function VehicleForm({ title, vehicle, save, onSaved, children }: VehicleFormPro
           autoCapitalize="characters"
           helper="17 characters, on the dashboard or the driver's door frame"
         />
+        {twin && !saving.busy && (
+          <Notice
+            tone="warning"
+            message={`This VIN is already in the inventory, as stock ${twin.stockNo}.`}
+          />
+        )}
         <Cells>
           <TextField {...field('stockNo', 'Stock number')} autoCapitalize="characters" />
           <TextField {...field('year', 'Year')} inputMode="numeric" />

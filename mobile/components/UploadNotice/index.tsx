@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { Cells } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
@@ -11,6 +10,7 @@ import type { Entry } from '@/sync/changes';
 import type { LotVehicle } from '@/sync/lot';
 import { progressOf } from '@/sync/progress';
 import { countOf } from '@/utils/text';
+import { ClashNotice } from './ClashNotice';
 
 function StuckNotice({ title, stuck }: { title: string; stuck: Entry[] }) {
   const { outbox } = useInventory().lot;
@@ -38,27 +38,12 @@ function StuckNotice({ title, stuck }: { title: string; stuck: Entry[] }) {
 
 /** How far a vehicle's unsent work has got, and what to do when it is stuck. */
 export function UploadNotice({ vehicle }: { vehicle: LotVehicle }) {
-  const navigation = useNavigation();
   const { hold } = useUploads();
   const progress = progressOf(vehicle, hold);
   if (!progress) return null;
   const { label, fraction, stuck } = progress;
   const clash = stuck.find(({ problem }) => problem?.code === 'stock_taken');
-  if (clash) {
-    return (
-      <Notice
-        tone="error"
-        title={label}
-        message={`${clash.problem?.message}. Its photos are safe, and upload once you change it.`}
-      >
-        <Button
-          label="Change stock number"
-          variant="secondary"
-          onPress={() => navigation.navigate('EditVehicle', { vehicleId: vehicle.id })}
-        />
-      </Notice>
-    );
-  }
+  if (clash) return <ClashNotice title={label} vehicle={vehicle} clash={clash} />;
   if (stuck.length > 0) return <StuckNotice title={label} stuck={stuck} />;
   // An edit is usually gone in a moment, and a notice for it would only make the page jump.
   if (fraction === null) return null;

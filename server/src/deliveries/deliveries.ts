@@ -24,6 +24,7 @@ export async function listDeliveries(db: Db, vehicle: Ref): Promise<Delivery[]> 
     .limit(HISTORY_LENGTH);
   return rows.map(({ delivery, target }) => ({
     ...delivery,
+    protocol: target.protocol,
     host: target.host,
     sentAt: delivery.sentAt?.toISOString() ?? null,
     createdAt: delivery.createdAt.toISOString(),

@@ -6,7 +6,7 @@ import { connect } from '../outbound/connection.ts';
 import { putWhole } from '../outbound/file-server.ts';
 import { openFiles } from '../outbound/open-files.ts';
 import type { Services } from '../services.ts';
-import type { LiveTour } from '../tours/live.ts';
+import { findTourByCar, type LiveTour } from '../tours/live.ts';
 import { manifestOf } from '../tours/manifest.ts';
 import { LOT_CSV, lotCsv, stillFiles } from './lot-csv.ts';
 
@@ -23,23 +23,28 @@ async function filesOf({ storage, settings }: Services, target: TargetRow, tour:
   return [...(await Promise.all(stills)), { name: `${facts.vin}.json`, content: manifest }];
 }
 
-/** Brings one vehicle's files on an FTP target up to date. With no tour, they are removed. */
+/**
+ * Brings one vehicle's files on an FTP target up to date. With no tour of its own they are removed, or give
+ * way to those of a live car with the same VIN.
+ */
 export async function dropFiles(
   services: Services,
   target: TargetRow,
   delivery: DeliveryRow,
-  tour?: LiveTour,
+  own?: LiveTour,
 ) {
   const { db, settings } = services;
   const { targetId, vehicleId } = delivery;
+  const tour = own ?? (await findTourByCar(db, target.dealershipId, { vin: delivery.vin }));
   const files = tour ? await filesOf(services, target, tour) : [];
   const names = files.map(({ name }) => name);
 
   if (tour) {
+    const owner = { vehicleId: tour.snapshot.vehicleId };
     await db
       .insert(deliveredFiles)
-      .values(names.map((name) => ({ targetId, vehicleId, name })))
-      .onConflictDoUpdate({ target: [deliveredFiles.targetId, deliveredFiles.name], set: { vehicleId } });
+      .values(names.map((name) => ({ targetId, name, ...owner })))
+      .onConflictDoUpdate({ target: [deliveredFiles.targetId, deliveredFiles.name], set: owner });
   }
   const isStale = and(
     eq(deliveredFiles.targetId, targetId),
@@ -66,7 +71,7 @@ export async function dropFiles(
     await server.enter(target.path);
     for (const { name, content } of files) await putWhole(server, name, content);
     for (const { name } of stale) await server.remove(name);
-    return `${tour ? 'Sent' : 'Removed'} stock number ${delivery.stockNo}`;
+    return `${own ? 'Sent' : 'Removed'} stock number ${delivery.stockNo}`;
   });
   await db.delete(deliveredFiles).where(isStale);
   return message;

@@ -17,13 +17,14 @@ const CHIPS = {
   failed: { label: 'Failed', tone: 'error' },
 } as const;
 
-function describe({ event, version, state, attempt }: Delivery) {
+function describe({ protocol, event, version, state, attempt }: Delivery) {
   const attempts = {
     sent: null,
     pending: attempt > 0 ? `attempt ${attempt + 1} of ${DELIVERY_ATTEMPTS}` : null,
     failed: countOf(attempt, 'attempt'),
   };
   return joinFacts(
+    protocol.toUpperCase(),
     event === 'published' ? `Version ${version} of the tour` : 'Tour taken down',
     attempts[state],
   );
