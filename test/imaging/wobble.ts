@@ -15,7 +15,7 @@ import { mean } from '../../imaging/src/raster/numbers.ts';
 import { boundsOf } from '../../imaging/src/raster/paths.ts';
 import { seededErrors } from './chance.ts';
 
-const secondDifference = (curve: Curve) =>
+const secondDifference = (curve: number[]) =>
   curve.map((value, i) => curve.at(i - 1)! - 2 * value + curve[(i + 1) % curve.length]!);
 
 /** A shaky hand, in fractions of the photo: up to 5% of shift, 10% of scale and 3° of roll. */
