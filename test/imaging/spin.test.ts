@@ -102,6 +102,19 @@ describe('the finished picture', () => {
     expect(median(changes)).toBeLessThan(3);
   });
 
+  test('still shows the whole car in a frame whose cut-out found only a scrap', async () => {
+    const { facts } = frames[9];
+    const scrap = { ...facts.car, confidence: 0.5, outline: [0.1, 0.1, 0.3, 0.1, 0.3, 0.2, 0.1, 0.2] };
+    const spoilt = { ...lap, frames: frames.with(9, { ...frames[9], facts: { ...facts, car: scrap } }) };
+    const redIn = async (someLap) => {
+      const { data } = await toRgb(sharp(await previewFrame(someLap, 9)));
+      return data.filter((level, i) => i % 3 === 0 && level > data[i + 1] + 40).length;
+    };
+    const share = (await redIn(spoilt)) / (await redIn(lap));
+    expect(share).toBeGreaterThan(0.75);
+    expect(share).toBeLessThan(1.25);
+  });
+
   test('evens out a frame that the camera shot darker and bluer', () => {
     const cast = [0.8, 0.84, 0.88];
     const tinted = (colour) => colour.map((level, c) => level * cast[c]);

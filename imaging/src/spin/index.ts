@@ -7,6 +7,7 @@ import type { Lap } from './lap.ts';
 import { type Layout, spinLayout } from './layout.ts';
 import { secondOpinions } from './neighbours.ts';
 import type { FrameJob } from './paint.ts';
+import { predictedOutlines } from './trust.ts';
 
 export type { Lap, LapFrame } from './lap.ts';
 export { reviewLap } from './review.ts';
@@ -41,6 +42,7 @@ async function planJobs(lap: Lap, { transforms, ...size }: Layout) {
   const background = await backgroundOf(lap, size);
   const gains = gainsOf(facts);
   const opinions = secondOpinions(facts);
+  const predictions = predictedOutlines(facts);
   return async (index: number): Promise<FrameJob> => {
     const frame = lap.frames[index]!;
     const opinion = opinions[index];
@@ -53,6 +55,7 @@ async function planJobs(lap: Lap, { transforms, ...size }: Layout) {
       size,
       background,
       gains: gains[index]!,
+      predicted: predictions[index] ?? null,
       neighbours,
     };
   };

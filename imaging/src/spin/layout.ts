@@ -4,7 +4,7 @@ import { median } from '../raster/numbers.ts';
 import { boundsOf } from '../raster/paths.ts';
 import { alignFrames } from './align.ts';
 import { type Lap, type LapFrame, UNCROPPED } from './lap.ts';
-import { borderShare, fragmentsIn, outlineIn } from './shape.ts';
+import { usableOutlines } from './trust.ts';
 
 export type Layout = Size & { transforms: Affine[] };
 
@@ -36,16 +36,6 @@ function commonestSize(frames: LapFrame[]): Size {
 function centred(photo: Size, picture: Size, choose: typeof Math.max) {
   const wider = photo.width / photo.height / (picture.width / picture.height);
   return chain(shift(-0.5, -0.5), scale(choose(1, wider), choose(1, 1 / wider)), shift(0.5, 0.5));
-}
-
-/** Null in place of each outline that is too incomplete to say where the car is, unless most are. */
-function usableOutlines(frames: LapFrame[]) {
-  const outlines = frames.map(({ facts }) => outlineIn(facts));
-  const isFragment = fragmentsIn(frames.map(({ facts }) => facts));
-  const whole = outlines.map((outline, i) =>
-    outline && borderShare(outline) < 0.2 && !isFragment[i] ? outline : null,
-  );
-  return whole.filter(Boolean).length > frames.length / 2 ? whole : outlines;
 }
 
 /** As many pixels as the photo has across the view, but enough for HD where the photo is that large. */
@@ -95,7 +85,7 @@ function lotLayout(frames: LapFrame[], stages: Affine[], car: Rect, photo: Size)
 function uncroppedLayout({ frames, aligned, backgroundMode }: Lap): Layout {
   const photo = commonestSize(frames);
   const keepsLot = backgroundMode === 'original';
-  const outlines = aligned ? usableOutlines(frames) : [];
+  const outlines = aligned ? usableOutlines(frames.map(({ facts }) => facts)) : [];
   if (!outlines.some(Boolean)) {
     return {
       ...photo,

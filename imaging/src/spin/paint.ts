@@ -20,17 +20,23 @@ export type FrameJob = {
   gains: number[];
   /** Their outlines, if they disagree with this frame's. */
   neighbours: Path[] | null;
+  /** Replaces an outline that has lost the car. */
+  predicted: Path | null;
 };
 
 const LARGE_WIDTH_PX = 1920;
 const SMALL_WIDTH_PX = 640;
 
-/** The outline in the picture's pixels, drawn in past the photo's pixels that mix car and old background. */
-async function pathsOf({ photo, cutout, transform, size, neighbours }: FrameJob) {
+async function settledOutline({ photo, cutout, neighbours, predicted }: FrameJob) {
+  if (predicted) return [predicted];
   const stored = unpackCutout(cutout);
-  const paths = (neighbours ? await reconsidered(photo, stored, neighbours) : stored.paths).map((path) =>
-    mapPoints(toPixels(photo), path),
-  );
+  return neighbours ? reconsidered(photo, stored, neighbours) : stored.paths;
+}
+
+/** The outline in the picture's pixels, drawn in past the photo's pixels that mix car and old background. */
+async function pathsOf(job: FrameJob) {
+  const { photo, transform, size } = job;
+  const paths = (await settledOutline(job)).map((path) => mapPoints(toPixels(photo), path));
   const inset = 0.7 + 0.0011 * Math.sqrt(areaOf(paths[0] ?? []));
   return paths.map((path) =>
     mapPoints(
