@@ -56,7 +56,7 @@ test("acceptance check 9: a delivery with wrong credentials shows failed with th
   await phone.button('Retry').click();
   await phone.see('Sent');
   expect(await readdir(join(ftp.root, 'in'))).toContain(`${car.vin}_01.jpg`);
-}, 280_000);
+});
 
 test('a file is previewed, corrected and imported', async () => {
   const phone = await suite.phone();

@@ -51,7 +51,7 @@ test('two APIs and three workers make the same tour as one process, and delete a
   await apis[0].vehicles.remove(id);
   expect((await fromEach(picture)).map(({ status }) => status)).toEqual([404, 404]);
   await until(async () => (await orphanFiles(cluster.services)).length === 0);
-}, 280_000);
+});
 
 test('sign-in limits hold across both APIs', async () => {
   const statuses = [];

@@ -31,7 +31,7 @@ test("another worker finishes a killed worker's job, and its half-made files go"
   await cluster.sql(`update bundles set check_at = check_at - interval '1 minute'`);
   await until(async () => (await orphanFiles(cluster.services)).length === 0);
   await next.stop();
-}, 280_000);
+});
 
 test('a job that kills every worker ends as failed, with that cause', async () => {
   await (await busyWorker()).stop('SIGKILL');

@@ -103,5 +103,4 @@ test.skipIf(!findTool('ffmpeg'))(
     ]);
     expect((await server.call('GET', fileUrl)).bytes).toHaveLength(bytes);
   },
-  280_000,
 );
