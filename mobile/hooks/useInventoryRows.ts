@@ -11,6 +11,8 @@ import { KEPT_ROWS } from '@/sync/vehicleCache';
 
 const standStill = () => () => {};
 
+const pageOf = (row: number) => Math.floor(row / VEHICLES_PER_PAGE) + 1;
+
 function useSettled(text: string) {
   const [settled, setSettled] = useState(text);
   useEffect(() => {
@@ -50,6 +52,7 @@ export function useInventoryRows(typed: string, status?: VehicleStatus) {
     gcTime: 0,
   });
   const last = pages.data?.pages.at(-1);
+  const total = pages.data?.pages[0]?.total;
 
   // Past the last fetched page, the known vehicles would have gaps between them.
   const oldest = (online && !pages.error && pages.hasNextPage && last?.oldest) || '';
@@ -60,11 +63,18 @@ export function useInventoryRows(typed: string, status?: VehicleStatus) {
     return sorted.filter((vehicle) => (!settled || vehicle.createdAt >= oldest) && matches(vehicle));
   }, [sorted, search, status, oldest, settled]);
 
-  const [pageInView, setPageInView] = useState(1);
+  const [topPage, setTopPage] = useState(1);
+  const [bottomPage, setBottomPage] = useState(1);
   const busy = rows.some((vehicle) => vehicle.status === 'processing');
   useQuery({
-    queryKey: ['inventory-in-view', query, pageInView],
-    queryFn: async () => (await lot.loadPage({ ...query, page: pageInView })).total,
+    queryKey: ['inventory-in-view', query, topPage, bottomPage],
+    queryFn: async () => {
+      const top = await lot.loadPage({ ...query, page: topPage });
+      if (bottomPage !== topPage) await lot.loadPage({ ...query, page: bottomPage });
+      // Vehicles have come or gone, which moves the end of every page.
+      if (top.total !== total) await pages.refetch({ cancelRefetch: false });
+      return top.total;
+    },
     enabled: focused,
     initialData: 0,
     staleTime: BUSY_POLL_MS,
@@ -72,10 +82,11 @@ export function useInventoryRows(typed: string, status?: VehicleStatus) {
     notifyOnChangeProps: [],
   });
   useQuery({
-    queryKey: ['inventory-backfill'],
+    queryKey: ['inventory-backfill', total],
     queryFn: () => backfill(lot),
-    enabled: focused && pages.hasNextPage,
+    enabled: focused && pages.hasNextPage && !query.search && !status,
     staleTime: BACKFILL_INTERVAL_MS,
+    refetchInterval: BACKFILL_INTERVAL_MS,
     notifyOnChangeProps: [],
   });
 
@@ -87,6 +98,9 @@ export function useInventoryRows(typed: string, status?: VehicleStatus) {
     error: pages.error,
     refresh: () => pages.refetch(),
     loadMore: () => void (pages.hasNextPage && !pages.isFetching && pages.fetchNextPage()),
-    showing: (row: number) => setPageInView(Math.floor(row / VEHICLES_PER_PAGE) + 1),
+    showing(topRow: number, bottomRow: number) {
+      setTopPage(pageOf(topRow));
+      setBottomPage(pageOf(bottomRow));
+    },
   };
 }

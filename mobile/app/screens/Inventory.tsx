@@ -130,7 +130,9 @@ export function Inventory({ navigation }: ScreenProps<'Inventory'>) {
           onRefresh={pull.run}
           onEndReached={inventory.loadMore}
           onEndReachedThreshold={3}
-          onViewableItemsChanged={({ viewableItems }) => inventory.showing(viewableItems[0]?.index ?? 0)}
+          onViewableItemsChanged={({ viewableItems }) =>
+            inventory.showing(viewableItems[0]?.index ?? 0, viewableItems.at(-1)?.index ?? 0)
+          }
         />
       )}
       <IconButton
