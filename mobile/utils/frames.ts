@@ -1,4 +1,5 @@
 import {
+  type Band,
   type Frame,
   frameCountOf,
   type FrameKind,
@@ -30,14 +31,17 @@ export const isWhole = (vehicle: VehicleDetail, kind: FrameKind) => !lapOf(vehic
 export const sourceOf = (frame: Frame): PictureSource => ({ photoKey: frame.id, url: frame.previewUrl });
 
 /** The picture on which a hotspot is marked. */
-export function pictureOfPlace(vehicle: VehicleDetail, { frameIndex }: HotspotPlace) {
+export function pictureOfPlace(
+  vehicle: VehicleDetail,
+  { frameIndex }: HotspotPlace,
+): (PictureSource & Size & { band?: Band }) | null {
   if (frameIndex !== null) {
     const frame = lapOf(vehicle, 'exterior')[frameIndex];
     return frame ? { ...sourceOf(frame), width: frame.width, height: frame.height } : null;
   }
   const { panorama } = vehicle;
   return panorama?.remoteKey
-    ? { photoKey: panorama.remoteKey, url: panorama.smallUrl, width: 2, height: 1 }
+    ? { photoKey: panorama.remoteKey, url: panorama.smallUrl, width: 2, height: 1, band: panorama.band }
     : null;
 }
 
@@ -57,6 +61,12 @@ export const finishedTurntable = (pictures: SpinPictures): Turntable => ({
 /** The processed pictures, unless newer photos or settings are on their way to replace them. */
 export const finishedPictures = ({ status, spin }: VehicleDetail) =>
   status === 'ready' || status === 'published' ? (spin?.pictures ?? null) : null;
+
+/** A frame as shoppers will see it, or as it was shot until the spin is finished. */
+export function finishedSourceOf(vehicle: VehicleDetail, frame: Frame): PictureSource {
+  const finished = frame.kind === 'exterior' && finishedPictures(vehicle)?.frames[frame.index];
+  return finished ? { url: finished.smallUrl } : sourceOf(frame);
+}
 
 /** The largest size of a shape that fits in a box. */
 export function fitInside(box: Size, aspect: number): Size {

@@ -203,10 +203,12 @@ test('a frame with no car is named with a Retake button before the tour is publi
     { kind: 'exterior', index: 9, headingDeg: 90 },
     new Blob([wall]),
   );
-  await untilProcessed(dealer.api, vehicle.id);
+  const { spin } = await untilProcessed(dealer.api, vehicle.id);
   await phone.page.reload();
   await phone.see('No car was found');
   await phone.button('Publish').click();
+  const finished = new URL(spin.pictures.frames[9].smallUrl).pathname;
+  await phone.page.getByRole('dialog').locator(`img[src*="${finished}"]`).waitFor();
   await phone.confirm('Retake Frame 10 · Right side');
   await phone.see('Right side: match the outline and press the shutter');
   expect((await stored()).live).toBe(false);

@@ -1,12 +1,13 @@
-import { type Frame, FRAME_FAULT_LABELS } from '@lotlap/domain';
+import { type Frame, FRAME_FAULT_LABELS, type VehicleDetail } from '@lotlap/domain';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/ListCard';
 import { Thumbnail } from '@/components/Thumbnail';
-import { frameName, sourceOf } from '@/utils/frames';
+import { finishedSourceOf, frameName } from '@/utils/frames';
 
-type FaultListProps = { frames: Frame[]; angleCount: number; onRetake: (frame: Frame) => void };
+type FaultListProps = { vehicle: VehicleDetail; frames: Frame[]; onRetake: (frame: Frame) => void };
 
-export function FaultList({ frames, angleCount, onRetake }: FaultListProps) {
+export function FaultList({ vehicle, frames, onRetake }: FaultListProps) {
+  const { angleCount } = vehicle;
   return frames.map(
     (frame) =>
       frame.fault && (
@@ -14,7 +15,7 @@ export function FaultList({ frames, angleCount, onRetake }: FaultListProps) {
           key={frame.id}
           title={frameName(frame, angleCount)}
           detail={FRAME_FAULT_LABELS[frame.fault]}
-          leading={<Thumbnail width={56} {...sourceOf(frame)} />}
+          leading={<Thumbnail width={88} fit="contain" {...finishedSourceOf(vehicle, frame)} />}
           actions={
             <Button
               label="Retake"

@@ -67,11 +67,7 @@ export function FrameGrid({ vehicle, kind }: { vehicle: LotVehicle; kind: FrameK
     <>
       {faulty.length > 0 && (
         <Section title={`${countOf(faulty.length, 'frame')} to check`}>
-          <FaultList
-            frames={faulty}
-            angleCount={vehicle.angleCount}
-            onRetake={({ index }) => retake(index)}
-          />
+          <FaultList frames={faulty} vehicle={vehicle} onRetake={({ index }) => retake(index)} />
         </Section>
       )}
       <Section

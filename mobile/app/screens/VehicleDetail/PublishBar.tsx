@@ -65,7 +65,7 @@ export function PublishBar({ vehicle }: { vehicle: LotVehicle }) {
           <Helper>Shoppers will see these as they are.</Helper>
           <FaultList
             frames={faulty}
-            angleCount={vehicle.angleCount}
+            vehicle={vehicle}
             onRetake={({ kind, index }) => {
               setReviewing(false);
               shoot(kind, index);
