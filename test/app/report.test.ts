@@ -39,6 +39,10 @@ test('forty findings with long and non-Latin notes each print whole on one page'
   const pages = (await extractText(new Uint8Array(pdf))).text.map((text) => text.replace(/\s/g, ''));
 
   expect(pages[0]).toContain('АвтосалонСевер');
+  for (const [at, text] of pages.entries()) {
+    expect(text).toContain(`VIN${vehicle.vin}`);
+    expect(text).toContain(`Page${at + 1}of${pages.length}`);
+  }
   for (let n = 0; n < 40; n++)
     expect(pages.find((text) => text.includes(`Finding-${n}.`))).toContain(`End-${n}.`);
   expect(pdf.length).toBeLessThan(2_000_000);

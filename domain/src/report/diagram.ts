@@ -1,3 +1,4 @@
+import { toRadians } from '../angles.ts';
 import type { Point } from '../geometry.ts';
 import { markup } from '../html.ts';
 import type { Panel } from '../panels.ts';
@@ -6,6 +7,9 @@ import type { Finding, PanelGroup } from './findings.ts';
 const WIDTH = 660;
 const HEIGHT = 286;
 const CELL = 22;
+const MIDDLE_ROW = 6;
+/** Within 6° of straight ahead or behind, a finding is on neither side. */
+const MIN_SIDEWAYS = 0.1;
 
 /** Seen from above with the nose to the left, so the car's right side is at the top. In cells. */
 const PLACES: Record<Panel, [column: number, row: number]> = {
@@ -29,7 +33,7 @@ const PLACES: Record<Panel, [column: number, row: number]> = {
   Mirrors: [12, 1],
   'Wheels and tires': [8, 11],
   'Other exterior': [28, 11],
-  Dashboard: [12, 5],
+  Dashboard: [12, 6],
   'Steering wheel': [13, 8],
   'Center console': [14, 6],
   'Front seats': [15, 4],
@@ -51,12 +55,19 @@ const HALF_CAR = markup`
   <path d="M100 100c4-19 15-32 38-38-4 16-17 31-38 38zM563 98c-2-16-8-28-24-32 2 14 10 26 24 32z" class="glass"/>
   <path d="M104 143c0-14 1-25 3-34 40-17 88-30 139-39M250 50v13M360 50v11M428 50l8 13M487 78c26 6 50 15 68 28 1 11 2 24 2 37"/>`;
 
+/** An interior finding lies on the side of its yaw, unless its panel's name says where it is. */
+function cellOf(panel: Panel, yawDeg: number | null): [column: number, row: number] {
+  const [column, row] = PLACES[panel];
+  const rightward = Math.sin(toRadians(yawDeg ?? 0));
+  if (Math.abs(rightward) < MIN_SIDEWAYS || /^(Left|Right|Center) /.test(panel)) return [column, row];
+  return [column, MIDDLE_ROW - Math.sign(rightward) * Math.max(Math.abs(row - MIDDLE_ROW), 2)];
+}
+
 /** Each number takes the free cell nearest its panel, so that none hides another. */
 function freePlaces() {
   const free: Point[] = [];
   for (let y = 0; y < HEIGHT / CELL; y++) for (let x = 3; x < WIDTH / CELL - 1; x++) free.push({ x, y });
-  return (panel: Panel): Point => {
-    const [column, row] = PLACES[panel];
+  return (column: number, row: number): Point => {
     const distance = ({ x, y }: Point) => Math.hypot(x - column, (y - row) * 1.1);
     const { x, y } = free.sort((a, b) => distance(b) - distance(a)).pop() ?? { x: column, y: row };
     return { x: x * CELL, y: (y + 0.5) * CELL };
@@ -67,7 +78,7 @@ export function carDiagram(groups: PanelGroup<Finding>[]) {
   const placeNear = freePlaces();
   const pins = groups.flatMap(({ panel, items }) =>
     items.map(({ hotspot, number }) => {
-      const { x, y } = placeNear(panel);
+      const { x, y } = placeNear(...cellOf(panel, hotspot.yawDeg));
       return markup`<g class="pin ${hotspot.severity}"><circle cx="${x}" cy="${y}" r="10.5"/><text x="${x}" y="${y + 3.8}">${number}</text></g>`;
     }),
   );

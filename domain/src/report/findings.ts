@@ -1,11 +1,12 @@
 import type { Size } from '../geometry.ts';
 import type { Hotspot } from '../hotspot.ts';
 import { PANELS, type Panel } from '../panels.ts';
+import type { Band } from '../panorama.ts';
 
 export type Finding = {
   hotspot: Hotspot;
-  /** The frame's upright preview, or the whole 2:1 panorama. `src` is a data: address. */
-  picture: (Size & { src: string }) | null;
+  /** The frame's upright preview, or the whole 2:1 panorama with its covered band. `src` is a data: address. */
+  picture: (Size & { src: string; band?: Band }) | null;
   closeupSrc: string | null;
 };
 

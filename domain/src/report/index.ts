@@ -1,12 +1,12 @@
-import { clamp } from '../geometry.ts';
 import { type Html, markup } from '../html.ts';
 import { formatMileage, SEVERITIES, SEVERITY_LABELS, vehicleTitle } from '../labels.ts';
 import type { VehicleFacts } from '../vehicle.ts';
 import { carDiagram } from './diagram.ts';
 import { type Finding, groupByPanel } from './findings.ts';
-import { REPORT_STYLE } from './style.ts';
+import { pageFooters, REPORT_STYLE } from './style.ts';
+import { panoramaWindow, photoWindow } from './window.ts';
 
-export { type Finding, groupByPanel };
+export { type Finding, groupByPanel, panoramaWindow };
 
 export type DamageReport = {
   dealershipName: string;
@@ -20,8 +20,6 @@ type Numbered = Finding & { number: number };
 
 const MAX_NOTE_LINES = 15;
 const BOX = { width: 300, height: 200 };
-/** How much of the panorama's width surrounds an interior finding. */
-const INTERIOR_SPAN = 80 / 360;
 const VIEWS = [
   'Front',
   'Front right',
@@ -60,19 +58,10 @@ const figure = (caption: string, content: Html) =>
 function markedPicture({ hotspot, picture, number }: Numbered, angleCount: number, shelf: Shelf) {
   if (!picture) return null;
   const inside = hotspot.target === 'interior';
-  const aspect = picture.width / picture.height;
-  const width = inside ? BOX.width / INTERIOR_SPAN : Math.min(BOX.width, BOX.height * aspect);
-  const height = width / aspect;
-  const left = inside ? BOX.width / 2 - hotspot.x * width : (BOX.width - width) / 2;
-  const top = inside
-    ? clamp(BOX.height / 2 - hotspot.y * height, BOX.height - height, 0)
-    : (BOX.height - height) / 2;
-  // A panorama's ends meet, so a finding near one also needs the other.
-  const lefts = (inside ? [left - width + 0.5, left, left + width - 0.5] : [left]).filter(
-    (start) => start < BOX.width && start + width > 0,
-  );
-  const x = left + hotspot.x * width;
-  const y = top + hotspot.y * height;
+  const { width, height, top, lefts, spot } = inside
+    ? panoramaWindow(hotspot, BOX, picture.band)
+    : photoWindow(hotspot, BOX, picture);
+  const { x, y } = spot;
   const badgeX = x + (x > BOX.width - 32 ? -18 : 18);
   const badgeY = y + (y < 32 ? 18 : -18);
   return figure(
@@ -139,7 +128,7 @@ export function damageReportHtml({ dealershipName, vehicle, date, angleCount, fi
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>Damage report: ${vehicleTitle(vehicle)}</title>
-  <style>${REPORT_STYLE}</style>
+  <style>${REPORT_STYLE}${pageFooters(vehicle.vin)}</style>
 </head>
 <body>
   <svg class="pictures" aria-hidden="true">${shelf.images}</svg>

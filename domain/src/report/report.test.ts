@@ -61,3 +61,30 @@ test('a picture that many findings share is in the page once, and each number ha
   expect(html.split(picture.src)).toHaveLength(2);
   expect(new Set(html.match(/<circle [^>]*r="10.5"/g)).size).toBe(MAX_HOTSPOTS);
 });
+
+const inside = (yawDeg, pitchDeg, band?) => ({
+  ...finding({ target: 'interior', yawDeg, pitchDeg, panel: 'Dashboard' }),
+  picture: { ...picture, width: 2, height: 1, band },
+});
+
+test.each([
+  [-28, 35, -30],
+  [34, 35, -30],
+  [0, 15, -15],
+])('at pitch %d, an interior picture stays inside a band from %d to %d', (pitchDeg, topDeg, bottomDeg) => {
+  const html = report([inside(0, pitchDeg, { topDeg, bottomDeg })]);
+  const [top, height] = html
+    .match(/<use [^>]* y="(.*?)" width=".*?" height="(.*?)"/)
+    .slice(1)
+    .map(Number);
+  const pitchAt = (y) => 90 - ((y - top) / height) * 180;
+  expect(pitchAt(0)).toBeLessThan(topDeg + 1e-6);
+  expect(pitchAt(200)).toBeGreaterThan(bottomDeg - 1e-6);
+  expect(pitchAt(Number(html.match(/class="ring" cx=".*?" cy="(.*?)"/)[1]))).toBeCloseTo(pitchDeg);
+});
+
+test("an interior finding's dot is on the side of its yaw, with the car's right at the top", () => {
+  const dotY = (yawDeg) => Number(report([inside(yawDeg, -20)]).match(/cy="([\d.]+)" r="10.5"/)[1]);
+  expect(dotY(-30)).toBeGreaterThan(dotY(0));
+  expect(dotY(30)).toBeLessThan(dotY(0));
+});

@@ -1,9 +1,11 @@
 import { Html } from '../html.ts';
 
+const TYPEFACES = "-apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif";
+
 export const REPORT_STYLE = new Html(`
 @page { margin: 14mm; }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { margin: 0; color: #111; font: 10.5pt/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; overflow-wrap: anywhere; }
+body { margin: 0; color: #111; font: 10.5pt/1.4 ${TYPEFACES}; overflow-wrap: anywhere; }
 h1, h2, h3, p, dl, dd, figure { margin: 0; }
 header { display: flex; justify-content: space-between; align-items: baseline; gap: 24pt; padding-bottom: 8pt; border-bottom: 2pt solid #23837b; }
 header b { font-size: 14pt; }
@@ -35,3 +37,12 @@ figure svg { display: block; width: 100%; border-radius: 5pt; background: #f7f7f
 .pictures { position: absolute; width: 0; height: 0; }
 footer { margin-top: 16pt; color: #5a5a5a; font-size: 8.5pt; }
 `);
+
+const FOOTER = `color: #5a5a5a; font: 8.5pt ${TYPEFACES};`;
+
+/** A printer without margin boxes leaves these out. Nothing but letters and digits enters the CSS. */
+export const pageFooters = (vin: string) =>
+  new Html(`@page {
+  @bottom-left { content: 'VIN ${vin.replace(/[^A-Z0-9]/gi, '')}'; ${FOOTER} }
+  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); ${FOOTER} }
+}`);

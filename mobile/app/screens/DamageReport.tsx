@@ -1,14 +1,13 @@
 import { groupByPanel, vehicleTitle } from '@lotlap/domain';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { FindingThumbnail } from '@/components/FindingThumbnail';
 import { Row } from '@/components/Layout';
 import { ListCard } from '@/components/ListCard';
 import { Screen } from '@/components/Screen';
 import { Helper, Section } from '@/components/Section';
 import { SeverityChip } from '@/components/SeverityChip';
-import { Thumbnail } from '@/components/Thumbnail';
 import { useDamageReport } from '@/hooks/useDamageReport';
-import { pictureOfPlace } from '@/utils/frames';
 import { joinFacts } from '@/utils/text';
 import { type VehicleScreenProps, withVehicle } from './withVehicle';
 
@@ -40,14 +39,13 @@ function Report({ vehicle, navigation }: VehicleScreenProps<'DamageReport'>) {
       {groups.map(({ panel, items }) => (
         <Section key={panel} title={panel}>
           {items.map(({ hotspot, number }) => {
-            const { id, title, note, severity, photoKey, photoUrl } = hotspot;
-            const picture = photoKey ? { photoKey, url: photoUrl } : pictureOfPlace(vehicle, hotspot);
+            const { id, title, note, severity } = hotspot;
             return (
               <ListCard
                 key={id}
                 title={`${number}. ${title}`}
                 detail={note}
-                leading={<Thumbnail width={88} photoKey={picture?.photoKey} url={picture?.url} />}
+                leading={<FindingThumbnail vehicle={vehicle} hotspot={hotspot} />}
                 onPress={() => navigation.navigate('Hotspot', { vehicleId: vehicle.id, hotspotId: id })}
               >
                 <Row>

@@ -33,9 +33,11 @@ async function reportHtml({ db, storage }: Stores, vehicle: VehicleRow) {
 
   const findings = [];
   for (const row of hotspots.filter(({ type }) => type === 'damage')) {
+    const picture = await pictureOf(row);
+    const band = row.target === 'interior' ? panorama?.shape?.band : undefined;
     findings.push({
       hotspot: presentHotspot({ media: keyOf }, row),
-      picture: await pictureOf(row),
+      picture: picture && { ...picture, band },
       closeupSrc: (await inline(row.photoBundle, FILES.picture))?.src ?? null,
     });
   }
