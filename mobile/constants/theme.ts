@@ -57,6 +57,7 @@ export const space = { hair: 4, row: 8, gutter: 12, card: 16, block: 20, page: 2
 export const radius = { field: 8, button: 12, tab: 14, sheet: 16, pill: 999 } as const;
 
 export const TARGET_PT = 44;
+export const TOP_BAR_PT = 48;
 
 /** In a desktop browser: the app's column, a form's, and where two columns begin. */
 export const widths = { app: 1040, form: 560, twoColumns: 820 } as const;

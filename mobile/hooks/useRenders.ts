@@ -1,5 +1,6 @@
 import type { NewRender, RenderJob } from '@lotlap/domain';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { toast } from '@/components/Toaster';
 import { RENDER_POLL_MS } from '@/constants/timing';
 import { useServices } from '@/context/ServicesContext';
 import type { LotVehicle } from '@/sync/lot';
@@ -27,6 +28,11 @@ export function useRenders({ id, updatedAt, spin }: LotVehicle) {
       job,
       ...jobs.filter((other) => !sameExport(other)),
     ]);
+    toast.success(
+      isWorking(job)
+        ? 'Export started. Follow it under the export buttons.'
+        : 'This export is listed under the export buttons.',
+    );
   });
   return { jobs: data.filter(({ format }) => format !== 'pdf'), start };
 }

@@ -96,7 +96,7 @@ function Form({ vehicle, hotspotId, place, existing }: FormProps) {
       footer={<Button label="Save" busy={save.busy} onPress={() => handleSubmit(save.run)()} />}
     >
       <Column gap="gutter">
-        <PlacePreview vehicle={vehicle} place={place} type={type} />
+        <PlacePreview vehicle={vehicle} place={place} severity={type === 'damage' ? severity : null} />
         <Segmented label="Type" options={TYPES} value={type} onChange={setType} />
         <TextField
           control={control}

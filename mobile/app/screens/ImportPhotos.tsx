@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Segmented } from '@/components/Form/Segmented';
-import { Column, Row, Split } from '@/components/Layout';
+import { Split } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { Helper, Section } from '@/components/Section';
+import { Section } from '@/components/Section';
 import { SpinView } from '@/components/SpinView';
 import { Thumbnail } from '@/components/Thumbnail';
 import { evenLap, inNameOrder } from '@/capture/importedLap';
@@ -72,16 +72,12 @@ function Arrange({ vehicle, navigation, photos, onChooseAgain }: ArrangeProps) {
           </Section>
         }
       >
-        <Section title="Direction of the walk">
+        <Section
+          title="Direction of the walk"
+          helper="In the photo below, the nose should point to the right. If it points left, change the direction."
+        >
           <Segmented label="Direction" options={DIRECTIONS} value={clockwise} onChange={setClockwise} />
-          <Row gap="gutter">
-            <Thumbnail width={112} url={lap[count / 4]?.uri} />
-            <Column grow>
-              <Helper>
-                In this photo the nose should point to the right. If it points left, change the direction.
-              </Helper>
-            </Column>
-          </Row>
+          <Thumbnail width="100%" fit="contain" url={lap[count / 4]?.uri} />
         </Section>
         <Section title="Angles" helper={`Taken evenly from your ${photos.length} photos.`}>
           <Segmented label="Angles" options={optionsOf(counts)} value={count} onChange={setCount} />

@@ -41,7 +41,7 @@ function NewMember({ onAdded }: { onAdded: () => Promise<unknown> }) {
   return (
     <Section
       title="Add someone"
-      helper="Everyone can shoot, edit and publish. Owners also manage staff and settings."
+      helper="No invitation is sent, so tell them to sign in with this address. Everyone can shoot, edit and publish. Owners also manage staff and settings."
     >
       <Column gap="gutter">
         <TextField

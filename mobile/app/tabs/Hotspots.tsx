@@ -143,7 +143,7 @@ export function Hotspots({ vehicle }: TabProps) {
   );
 
   return (
-    <TabPage vehicle={vehicle}>
+    <TabPage vehicle={vehicle} noticesLast>
       <Split
         lead={
           <>
@@ -163,7 +163,7 @@ export function Hotspots({ vehicle }: TabProps) {
               key={hotspot.id}
               title={hotspot.title}
               detail={describe(hotspot, angleCount)}
-              leading={<HotspotBadge type={hotspot.type} />}
+              leading={<HotspotBadge severity={hotspot.severity} />}
               onPress={() => {
                 show(hotspot);
                 open(hotspot);

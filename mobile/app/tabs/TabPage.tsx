@@ -11,17 +11,25 @@ import type { LotVehicle } from '@/sync/lot';
 
 export type TabProps = { vehicle: LotVehicle };
 
-/** A tab's scrolling page, led by what is happening to the vehicle. */
-export function TabPage({ vehicle, children }: TabProps & { children: ReactNode }) {
+type TabPageProps = TabProps & {
+  /** Notices come and go. This puts them after content that must hold still under a finger. */
+  noticesLast?: boolean;
+  children: ReactNode;
+};
+
+/** A tab's scrolling page, with notices of what is happening to the vehicle. */
+export function TabPage({ vehicle, noticesLast, children }: TabPageProps) {
   const { status, spin, unsent, detailed, frames } = vehicle;
   const online = useOnline();
   const { key } = useRoute();
   const chosen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
   const unknown = !detailed && frames.length === 0;
   const processing = status === 'processing' && !unsent.some(({ change }) => change.type === 'saveSpin');
+  const content = unknown && online ? <Skeleton /> : children;
   return (
     <View style={chosen ? styles.shown : styles.hidden}>
       <ScrollPage>
+        {noticesLast && content}
         <UploadNotice vehicle={vehicle} />
         {processing && (
           <Notice
@@ -39,7 +47,7 @@ export function TabPage({ vehicle, children }: TabProps & { children: ReactNode 
             message="This vehicle's photos and hotspots are on the server. They load when you are back online."
           />
         )}
-        {unknown && online ? <Skeleton /> : children}
+        {!noticesLast && content}
       </ScrollPage>
     </View>
   );

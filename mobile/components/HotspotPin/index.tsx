@@ -6,11 +6,17 @@ import { Icon } from '@/components/Icon';
 import { toast } from '@/components/Toaster';
 import { colors, radius, TARGET_PT } from '@/constants/theme';
 
-export function HotspotBadge({ type }: Pick<Hotspot, 'type'>) {
-  const damage = type === 'damage';
+const FILLS = { minor: colors.warningTint, moderate: colors.warningFill, severe: colors.danger };
+
+/** A hotspot without a severity is a feature. */
+export function HotspotBadge({ severity }: Pick<Hotspot, 'severity'>) {
   return (
-    <View style={[styles.badge, { backgroundColor: damage ? colors.danger : colors.action }]}>
-      <Icon name={damage ? 'alert-triangle' : 'star'} size={14} tone="inverse" />
+    <View style={[styles.badge, { backgroundColor: severity ? FILLS[severity] : colors.action }]}>
+      <Icon
+        name={severity ? 'alert-triangle' : 'star'}
+        size={14}
+        tone={severity && severity !== 'severe' ? 'strong' : 'inverse'}
+      />
     </View>
   );
 }
@@ -46,7 +52,7 @@ export function HotspotPin({ hotspot, at, within, onOpen, onMove }: HotspotPinPr
           .finally(() => setHeld(null))
       }
     >
-      <HotspotBadge type={hotspot.type} />
+      <HotspotBadge severity={hotspot.severity} />
     </DragArea>
   );
 }

@@ -9,10 +9,10 @@ import { aspectOf, pictureOfPlace } from '@/utils/frames';
 
 const ZOOM = { exterior: 1.5, interior: 4 };
 
-type PlacePreviewProps = { vehicle: LotVehicle; place: HotspotPlace; type: Hotspot['type'] };
+type PlacePreviewProps = { vehicle: LotVehicle; place: HotspotPlace; severity: Hotspot['severity'] };
 
 /** A strip of the photo round a hotspot, which shows where the tap landed. */
-export function PlacePreview({ vehicle, place, type }: PlacePreviewProps) {
+export function PlacePreview({ vehicle, place, severity }: PlacePreviewProps) {
   const picture = pictureOfPlace(vehicle, place);
   if (!picture) return null;
   return (
@@ -26,7 +26,7 @@ export function PlacePreview({ vehicle, place, type }: PlacePreviewProps) {
           <View style={[styles.photo, { left, top, width, height }]}>
             <Picture photoKey={picture.photoKey} url={picture.url} style={StyleSheet.absoluteFill} />
             <View style={[styles.pin, { left: place.x * width, top: place.y * height }]}>
-              <HotspotBadge type={type} />
+              <HotspotBadge severity={severity} />
             </View>
           </View>
         );

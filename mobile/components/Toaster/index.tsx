@@ -4,7 +4,7 @@ import ToastManager, { Toast } from 'toastify-react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
-import { type ColorRole, colors, radius, space, TARGET_PT, widths } from '@/constants/theme';
+import { type ColorRole, colors, radius, space, TOP_BAR_PT, widths } from '@/constants/theme';
 import { TOAST_MS } from '@/constants/timing';
 import { messageOf } from '@/utils/text';
 
@@ -39,6 +39,7 @@ const BODIES = {
   error: (shown: Shown) => <ToastBody {...shown} fill="danger" tone="inverse" />,
 };
 
+/** Toasts hang under the top bar, so that its buttons stay within reach. */
 export function Toaster() {
   const { top } = useSafeAreaInsets();
   return (
@@ -48,20 +49,14 @@ export function Toaster() {
         useModal={false}
         showProgressBar={false}
         duration={TOAST_MS}
-        topOffset={top + 2}
+        topOffset={top + TOP_BAR_PT + space.hair}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Over the title, so that the header's buttons stay within reach.
-  host: {
-    ...StyleSheet.absoluteFill,
-    left: TARGET_PT + space.hair,
-    right: TARGET_PT + space.hair,
-    pointerEvents: 'box-none',
-  },
-  toast: { width: '100%', maxWidth: widths.form, paddingLeft: space.card, borderRadius: radius.button },
+  host: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  toast: { width: '90%', maxWidth: widths.form, paddingLeft: space.card, borderRadius: radius.button },
   text: { flex: 1, paddingVertical: space.gutter },
 });

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { OFFLINE_MESSAGE } from '@/constants/labels';
-import { colors, space, TARGET_PT } from '@/constants/theme';
+import { colors, space, TARGET_PT, TOP_BAR_PT } from '@/constants/theme';
 import { useOnline } from '@/context/ServicesContext';
 
 type TopBarProps = { title: string; left?: ReactNode; right?: ReactNode };
@@ -35,7 +35,12 @@ export function TopBar({ title, left, right }: TopBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 48, paddingHorizontal: space.hair, borderBottomWidth: 1, borderColor: colors.rule },
+  bar: {
+    minHeight: TOP_BAR_PT,
+    paddingHorizontal: space.hair,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
   slot: { minWidth: TARGET_PT, alignItems: 'center' },
   title: { flex: 1 },
   banner: { justifyContent: 'center', padding: space.row, backgroundColor: colors.warningTint },
