@@ -67,6 +67,28 @@ test('a spin is walked, edited and published', async () => {
   );
 });
 
+test('a retake of a frame with a hotspot asks for it to be checked', async () => {
+  await openCar('ready');
+  await press('Hotspots', 'tab');
+  const [, marked] = /(\d+) of 24/.exec([(await see(/· \d+ of 24$/)).props.children].flat().join(''));
+  await press('Add hotspot');
+  await type('Title', 'Alloy wheels');
+  await press('Save');
+  await see('1 hotspot');
+  await press('Exterior', 'tab');
+
+  async function retake(number) {
+    await press(new RegExp(`^Frame ${number}:`));
+    await press('Retake');
+    await press('Shutter');
+    await see('Frames');
+  }
+  await retake(2);
+  expect(screen.queryByText(/may have moved/)).toBeNull();
+  await retake(marked);
+  await see(/may have moved 1 hotspot/);
+});
+
 test('the camera stays closed without its permission, or with under 500 MB free', async () => {
   const { device } = await openCar('draft');
   device.camera.permission.mockResolvedValueOnce('denied');
@@ -165,6 +187,7 @@ test('with photo access denied, an export cannot be saved but can be shared', as
   device.outputs.save.mockResolvedValue(null);
   await press('Outputs', 'tab');
   await press('Export MP4');
+  await see(/^Export started/);
   await see('Queued');
   await pass(3000);
   await press('Preview');

@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
+import { toast } from '@/components/Toaster';
 import { PICTURE_ASPECTS } from '@/constants/capture';
 import { colors, space, TARGET_PT } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
@@ -13,6 +14,7 @@ import type { Lens } from '@/device/types';
 import { useSize } from '@/hooks/useSize';
 import type { LotVehicle } from '@/sync/lot';
 import { fitInside, isWhole } from '@/utils/frames';
+import { countOf } from '@/utils/text';
 import { ManualAngle, ModeSwitch, Progress, Prompt, ShutterButton } from './Controls';
 import { Guides } from './Guides';
 import { useCaptured, useCaptureSession } from './useCapture';
@@ -46,10 +48,19 @@ export function Shooting({ vehicle, kind, retake, onFiled, onBroken, onClose, on
     [session],
   );
 
-  const close = useEffectEvent(onClose);
+  const finishRetake = useEffectEvent(() => {
+    const marked = vehicle.hotspots.filter(
+      ({ target, frameIndex }) => target === kind && frameIndex === retake,
+    );
+    if (marked.length > 0)
+      toast.warning(
+        `The new photo may have moved ${countOf(marked.length, 'hotspot')}. Check on the Hotspots tab.`,
+      );
+    onClose();
+  });
   const retaken = retake !== undefined && allTaken && settled;
   useEffect(() => {
-    if (retaken) close();
+    if (retaken) finishRetake();
   }, [retaken]);
 
   return (
