@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { mapPoints, toFractions } from '../raster/affine.ts';
 import { boundsOf, tracePaths } from '../raster/paths.ts';
 import { fromPlane } from '../raster/picture.ts';
-import { reconsidered } from './reconsider.ts';
+import { reconsidered } from '../spin/reconsider.ts';
 import { silhouetteOf } from './silhouette.ts';
 
 const size = { width: 400, height: 300 };

@@ -1,12 +1,12 @@
 import { type Affine, invert, type Size } from '@lotlap/domain/geometry';
 import { regionToPhoto } from '../cutout/outline.ts';
-import { reconsidered } from '../cutout/reconsider.ts';
 import { unpackCutout } from '../cutout/stored.ts';
 import { openPhoto, type Photo } from '../intake/photo.ts';
 import { chain, CORNERS, mapPoints, shift, toFractions, toPixels } from '../raster/affine.ts';
 import { areaOf, boundsOf, fillPaths, normalsOf, type Path, regionAround } from '../raster/paths.ts';
 import { fromPlane, fromRgb, narrowed, type Region, type Rgb, stretched, toRgb } from '../raster/picture.ts';
 import { toneTable } from '../raster/tone.ts';
+import { reconsidered } from './reconsider.ts';
 import { castShadow } from './shadow.ts';
 import { drawLayer, SOURCE_BORDER } from './warp.ts';
 

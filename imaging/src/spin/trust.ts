@@ -10,6 +10,8 @@ import { borderShare, fragmentsIn, outlineIn } from './shape.ts';
 export const MIN_CONFIDENCE = 0.3;
 /** Below this they saw different parts of it. */
 const FAIR_CONFIDENCE = 0.6;
+/** Below this a little dissent from the neighbours is enough. */
+const GOOD_CONFIDENCE = 0.86;
 /** From this on the outline is right, and an odd one is only a photo from an odd place. */
 const FULL_CONFIDENCE = 0.95;
 const MAX_DISSENT = 0.06;
@@ -20,8 +22,10 @@ export function doubtsOf(lap: (FrameFacts | null)[]) {
   const opinions = secondOpinions(lap);
   return fragmentsIn(lap).map((isFragment, i) => {
     const confidence = lap[i]?.car?.confidence ?? 0;
-    const isLost = isFragment || confidence < MIN_CONFIDENCE;
-    const isOdd = isLost || confidence < FAIR_CONFIDENCE || (opinions[i]?.dissent ?? 0) > MAX_DISSENT;
+    const dissent = opinions[i]?.dissent ?? 0;
+    const isLost = isFragment || confidence < (dissent > MAX_DISSENT ? FAIR_CONFIDENCE : MIN_CONFIDENCE);
+    const allowed = confidence < GOOD_CONFIDENCE ? MAX_DISSENT / 4 : MAX_DISSENT;
+    const isOdd = isLost || confidence < FAIR_CONFIDENCE || dissent > allowed;
     return { isLost, isOdd };
   });
 }
