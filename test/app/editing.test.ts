@@ -67,12 +67,16 @@ test('a hotspot is added by a tap, moved by a drag, and stays on its spot throug
   await phone.drag(phone.picture('Top right corner'), -100, 30);
   await phone.button('Save').click();
   await phone.see('1 hotspot');
+  await phone.see('Processing the spin');
+  const pictureTop = async () => (await phone.picture('Spin preview').boundingBox()).y;
+  const topWhileProcessing = await pictureTop();
 
   await until(async () => (await stored()).spin.crop);
   const { spin, hotspots } = await untilProcessed(dealer.api, vehicle.id);
   expect(spin).toMatchObject({ backgroundId: backdrop.id, crop: { width: expect.closeTo(0.66, 1) } });
   expect(hotspots).toEqual([moved]);
   await phone.see('Ready');
+  expect(await pictureTop()).toBe(topWhileProcessing);
   const expected = near(mapPoint(spin.pictures.frames[moved.frameIndex].transform, moved));
   await expect.poll(() => markerOn(phone, 'Spin preview'), { timeout: 30_000 }).toEqual(expected);
 
