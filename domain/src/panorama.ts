@@ -35,11 +35,6 @@ export const pointOfDirection = ({ yawDeg, pitchDeg }: Direction): Point => ({
   y: 0.5 - pitchDeg / 180,
 });
 
-export const directionOfPoint = ({ x, y }: Point): Direction => ({
-  yawDeg: (x - 0.5) * 360,
-  pitchDeg: (0.5 - y) * 180,
-});
-
 export function requirePanoramaShape({ width, height }: Size) {
   if (Math.abs(width / height - 2) <= 0.02) return;
   throw new Refusal(
