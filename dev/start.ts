@@ -71,6 +71,7 @@ main(async () => {
   const { HOST = '127.0.0.1', PORT = '4000', PUBLIC_URL = `http://${HOST}:${PORT}` } = process.env;
   const variables = {
     LOG_LEVEL: 'warn',
+    WORKER_NICE: '0',
     ...process.env,
     DATABASE_URL,
     HOST,

@@ -58,6 +58,7 @@ const serverShape = {
   OUTBOUND_ALLOW: ranges,
   TRUST_PROXY: ranges,
   WORKERS: z.coerce.number(missing('a number of workers')).int().min(0).max(64).default(1),
+  WORKER_NICE: z.coerce.number(missing('a number from 0 to 19')).int().min(0).max(19).default(15),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], missing('debug, info, warn, error or silent'))
     .default('info'),

@@ -25,6 +25,8 @@ export async function createEnvironment(overrides: Variables = {}) {
       ...built,
       DATABASE_URL,
       DATABASE_POOL: '5',
+      // Other suites would otherwise starve this one's workers.
+      WORKER_NICE: '0',
       PORT: String(port),
       PUBLIC_URL: `http://127.0.0.1:${port}`,
       SMTP_URL: mailbox.url,

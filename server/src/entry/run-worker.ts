@@ -5,15 +5,15 @@ import type { Services } from '../services.ts';
 import { drainOnSignal } from './process.ts';
 
 /** Linux sets priority for each thread, and later threads inherit it. */
-function yieldToApi() {
+function yieldToApi(by: number) {
   const threads = process.platform === 'linux' ? readdirSync('/proc/self/task').map(Number) : [0];
-  const niceness = Math.min(19, getPriority() + 5);
+  const niceness = Math.min(19, getPriority() + by);
   for (const thread of threads) setPriority(thread, niceness);
 }
 
 /** The life of a supervised worker process. */
 export async function runWorker(services: Services) {
-  yieldToApi();
+  yieldToApi(services.settings.WORKER_NICE);
   process.once('disconnect', () => process.kill(process.pid, 'SIGTERM'));
   if (process.connected === false) process.exit(1);
   const worker = await startWorker(services, (err) => {

@@ -23,15 +23,15 @@ export async function openFeed(db: Db, dealershipId: string, path: string, chose
 }
 
 export async function previewImport(db: Db, dealershipId: string, feed: FeedContent): Promise<ImportPreview> {
-  const { matches, result } = mergeFeed(await selectLot(db, dealershipId), feed);
+  const { matches, result } = mergeFeed(await selectLot(db, dealershipId, feed.cars), feed);
   return { ...feed, ...result, sample: matches.slice(0, SAMPLE_CARS).map(({ facts }) => facts) };
 }
 
-/** Adds and updates cars. It leaves the whole lot locked, and returns it as it was before. */
+/** Adds and updates cars. It leaves those that the feed can affect locked, and returns them as they were. */
 export async function applyFeed(tx: Db, dealershipId: string, feed: FeedContent, scheduled: boolean) {
   if (feed.blocker) throw new Refusal('unreadable', feed.blocker);
   await takeTurn(tx, `inventory ${dealershipId}`);
-  const lot = await selectLot(tx, dealershipId).for('update');
+  const lot = await selectLot(tx, dealershipId, feed.cars, scheduled).for('update');
   const { matches, result } = mergeFeed(lot, feed);
 
   const changes = matches.flatMap(({ car, facts }) =>

@@ -1,5 +1,5 @@
 import { statusAfter, type VehicleFacts } from '@lotlap/domain';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type { Db } from '../db/connect.ts';
 import { isAnyOf } from '../db/query.ts';
 import { vehicles } from '../db/schema/index.ts';
@@ -7,18 +7,28 @@ import { getDealership } from '../dealerships/dealerships.ts';
 import { announce } from '../deliveries/announce.ts';
 import { differs, factsOf } from '../vehicles/records.ts';
 import { newSlug } from '../vehicles/vehicles.ts';
+import type { FeedCar } from './reading/car.ts';
 
 const { angleCount, publicSlug, searchText, createdAt, updatedAt, ...lotColumns } = getTableColumns(vehicles);
 
-export const selectLot = (db: Db, dealershipId: string) =>
-  db
+/** The cars that a feed can affect, oldest first: by VIN, by stock number or, if scheduled, by their absence. */
+export function selectLot(db: Db, dealershipId: string, cars: FeedCar[], scheduled = false) {
+  const listOf = (field: 'vin' | 'stockNo') =>
+    sql`(select upper(unnest(${sql.param(cars.map(({ fields }) => fields[field]))}::text[])))`;
+  const affected = or(
+    sql`${vehicles.vin} in ${listOf('vin')}`,
+    sql`upper(${vehicles.stockNo}) in ${listOf('stockNo')}`,
+    scheduled ? and(eq(vehicles.inFeed, true), eq(vehicles.offLot, false)) : undefined,
+  );
+  return db
     .select({
       ...lotColumns,
       hasSnapshot: sql<boolean>`exists (select from snapshots where vehicle_id = vehicles.id)`,
     })
     .from(vehicles)
-    .where(eq(vehicles.dealershipId, dealershipId))
+    .where(and(eq(vehicles.dealershipId, dealershipId), affected))
     .orderBy(createdAt, vehicles.id);
+}
 
 export type LotCar = Awaited<ReturnType<typeof selectLot>>[number];
 export type Change = { before: LotCar; after: LotCar };
