@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
@@ -10,18 +11,24 @@ type Mail = { to: string; subject: string; text: string; code: string; receivedA
 export async function startMailbox() {
   const mails: Mail[] = [];
   let listener: ((email: string, code: string) => void) | undefined;
+
+  async function storeMessage(stream: Readable, recipients: string[]) {
+    const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
+    const code = /\d{6}/.exec(text)?.[0] ?? '';
+    for (const address of recipients) {
+      mails.push({ to: address, subject, text, code, receivedAt: new Date() });
+      listener?.(address, code);
+    }
+  }
+
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    async onData(stream, { envelope }, done) {
-      const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
-      const code = /\d{6}/.exec(text)?.[0] ?? '';
-      for (const { address } of envelope.rcptTo) {
-        mails.push({ to: address, subject, text, code, receivedAt: new Date() });
-        listener?.(address, code);
-      }
-      done();
+    onData(stream, { envelope }, callback) {
+      const recipients = envelope.rcptTo.map(({ address }) => address);
+      // `stream` fails when the client disconnects in the middle of a message.
+      storeMessage(stream, recipients).then(() => callback(), callback);
     },
   });
   smtp.on('error', () => {});
