@@ -63,6 +63,8 @@ export const SYNC_SOURCES = ['file', 'feed'] as const;
 export const syncSchema = importResultSchema.extend({
   id: idSchema,
   source: z.enum(SYNC_SOURCES),
+  /** The uploaded file's name, as plain text. Null for a scheduled feed or an upload without a name. */
+  fileName: z.string().nullable(),
   /** `skipped` lists only the first hundred. */
   skippedCount: z.int(),
   /** Cars marked as gone from the lot. */

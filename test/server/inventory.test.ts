@@ -88,6 +88,18 @@ test('a car shot before it reached the feed merges by VIN, a repeat changes noth
   ).not.toContain('4242.42');
 });
 
+test("the import history records an uploaded file's name as text", async () => {
+  const { api } = await server.addDealer();
+  const fileName = "<b>Škoda & O'Neil 007.csv";
+  await api.inventory.importFile(new File([csvOf([newCar()])], fileName));
+  expect((await api.inventory.status()).syncs).toMatchObject([{ source: 'file', fileName }]);
+});
+
+test('a scheduled pull has no file name in the import history', async () => {
+  const { pull } = await dealerWithFeed();
+  expect(await pull(csvOf([newCar()]))).toMatchObject({ source: 'feed', fileName: null });
+});
+
 test('two cars can swap stock numbers', async () => {
   const { api, addVehicle } = await server.addDealer();
   const [a, b] = [await addVehicle(), await addVehicle()];

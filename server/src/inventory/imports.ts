@@ -56,7 +56,10 @@ export async function applyFeed(tx: Db, dealershipId: string, feed: FeedContent,
   return { result, lot };
 }
 
-export const importFile = (db: Db, dealershipId: string, feed: FeedContent, corrected: boolean) =>
+/** `corrected` is true when the request chose the columns, which are then stored for this header layout. */
+export type FeedUpload = { feed: FeedContent; fileName: string | null; corrected: boolean };
+
+export const importFile = (db: Db, dealershipId: string, { feed, fileName, corrected }: FeedUpload) =>
   db.transaction(async (tx) => {
     const { result } = await applyFeed(tx, dealershipId, feed, false);
     const { layout, columns } = feed;
@@ -66,6 +69,6 @@ export const importFile = (db: Db, dealershipId: string, feed: FeedContent, corr
         .values({ dealershipId, layout, columns })
         .onConflictDoUpdate({ target: [columnMatches.dealershipId, columnMatches.layout], set: { columns } });
     }
-    await recordSync(tx, { dealershipId, source: 'file', ok: true, ...result });
+    await recordSync(tx, { dealershipId, source: 'file', fileName, ok: true, ...result });
     return result;
   });

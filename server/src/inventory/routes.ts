@@ -17,7 +17,7 @@ import type { Services } from '../services.ts';
 import { withUpload } from '../uploads/receive.ts';
 import { fetchFeed } from './download.ts';
 import { presentFeed, removeFeed, saveFeed, selectFeed, syncNow } from './feeds.ts';
-import { importFile, openFeed, previewImport } from './imports.ts';
+import { type FeedUpload, importFile, openFeed, previewImport } from './imports.ts';
 import { listSyncs } from './syncs.ts';
 
 const PREVIEW_LIMIT_SECONDS = 40;
@@ -36,11 +36,12 @@ export function inventoryRoutes(app: App, services: Services) {
   const { db } = services;
   const config = { ...IMPORTER, ...multipartOf(correctionSchema) };
 
-  const receiveFeed = (request: FastifyRequest) =>
-    withUpload(request, MAX_FEED_BYTES, async ({ path }, fields) => {
+  const receiveFeed = (request: FastifyRequest): Promise<FeedUpload> =>
+    withUpload(request, MAX_FEED_BYTES, async ({ path, name }, fields) => {
       const { columns } = parseOrRefuse(correctionSchema, fields);
       return {
         feed: await openFeed(db, request.caller.dealershipId, path, columns),
+        fileName: name || null,
         corrected: Boolean(columns),
       };
     });
@@ -48,10 +49,7 @@ export function inventoryRoutes(app: App, services: Services) {
   app.post(
     '/inventory/imports',
     { config, schema: { summary: 'Import an inventory file', response: answers(importResultSchema) } },
-    async (request) => {
-      const { feed, corrected } = await receiveFeed(request);
-      return importFile(db, request.caller.dealershipId, feed, corrected);
-    },
+    async (request) => importFile(db, request.caller.dealershipId, await receiveFeed(request)),
   );
 
   app.post(

@@ -35,7 +35,7 @@ export function acceptBackground(
   file: ReceivedFile,
 ) {
   if (caller.role !== 'owner') throw new Refusal('forbidden', 'Only an owner can add a background');
-  const fromFile = [...parse(file.name).name.replace(/\p{C}/gu, '')].slice(0, 30).join('').trim();
+  const fromFile = [...parse(file.name).name].slice(0, 30).join('').trim();
   return decoding(async () => {
     await inspectPhoto(file.path);
     return addBackground(stores, caller.dealershipId, {

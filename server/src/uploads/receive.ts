@@ -4,6 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { formatMegabytes, Refusal } from '@lotlap/domain';
 import type { FastifyRequest } from 'fastify';
 import { withScratchFile } from '../media/scratch.ts';
+import { parseFileName } from './file-name.ts';
 
 export type ReceivedFile = { path: string; name: string; hash: string };
 
@@ -31,7 +32,7 @@ async function readParts(request: FastifyRequest, path: string, maxBytes: number
       }
     }, createWriteStream(path));
     if (part.file.truncated) throw tooLarge;
-    file = { path, name: part.filename ?? '', hash: hash.digest('hex') };
+    file = { path, name: parseFileName(part.filename), hash: hash.digest('hex') };
   }
   if (!file) throw new Refusal('invalid', 'The upload has no file');
   return { file, fields: Object.fromEntries(fields) };

@@ -101,6 +101,7 @@ export const syncs = pgTable(
     id: id(),
     dealershipId: dealershipId(),
     source: text({ enum: SYNC_SOURCES }).notNull(),
+    fileName: text(),
     ok: boolean().notNull(),
     created: integer().notNull().default(0),
     updated: integer().notNull().default(0),

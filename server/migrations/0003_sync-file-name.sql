@@ -1,0 +1,1 @@
+ALTER TABLE "syncs" ADD COLUMN "file_name" text;
