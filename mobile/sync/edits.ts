@@ -99,7 +99,7 @@ export function createEdits(lot: Lot) {
       const shotSpin = unsent.some(({ change }) => isFrame(change, 'exterior'));
       if (shotSpin && angleCount !== twin.angleCount)
         await lot.submit(twin.id, { type: 'editVehicle', fields: { angleCount } });
-      await outbox.handOver(
+      await lot.reassignEntries(
         unsent.filter(({ change }) => !setsFacts(change)),
         twin.id,
       );

@@ -6,6 +6,7 @@ import { Observable } from '@/utils/observable';
 import { applyEntry, type KnownVehicle } from './apply';
 import type { Change, Entry } from './changes';
 import type { Connection } from './connection';
+import { DroppedWorkLog } from './droppedWork';
 import { Outbox } from './outbox';
 import { PhotoLibrary } from './photoLibrary';
 import { Records } from './records';
@@ -38,6 +39,7 @@ const previewKeys = ({ frames, hotspots, panorama }: KnownVehicle) =>
 export class Lot extends Observable {
   readonly outbox: Outbox;
   readonly library: PhotoLibrary;
+  readonly droppedWork: DroppedWorkLog;
   private readonly cache: VehicleCache;
   private readonly views = new Map<
     string,
@@ -48,6 +50,7 @@ export class Lot extends Observable {
   static async open(parts: LotParts) {
     const lot = new Lot(parts);
     const complete = await lot.outbox.load();
+    await lot.droppedWork.load();
     await lot.cache.load((id) => lot.outbox.of(id).length > 0);
     const waiting = lot.outbox.entries.flatMap(({ change }) => ('photoId' in change ? change : []));
     if (complete)
@@ -63,6 +66,7 @@ export class Lot extends Observable {
     super();
     const records = <Value>(name: string) => new Records<Value>(parts.storage, `${parts.userId}/${name}`);
     this.library = new PhotoLibrary(parts.photos, parts.userId);
+    this.droppedWork = new DroppedWorkLog(records('dropped'));
     this.cache = new VehicleCache(records('vehicle'), records('rows'), () => parts.clock.now());
     this.outbox = new Outbox({
       ...parts,
@@ -99,9 +103,13 @@ export class Lot extends Observable {
 
   /** Resolves once the change would survive the app being killed. */
   async submit(vehicleId: string, change: Change) {
-    const known = this.cache.vehicles.get(vehicleId);
-    if (known && this.outbox.of(vehicleId).length === 0) await this.cache.keep(known);
+    await this.persistVehicle(vehicleId);
     return this.outbox.add(vehicleId, change);
+  }
+
+  async reassignEntries(entries: Entry[], vehicleId: string) {
+    await this.persistVehicle(vehicleId);
+    await this.outbox.handOver(entries, vehicleId);
   }
 
   async loadPage(query: VehicleQuery) {
@@ -113,8 +121,12 @@ export class Lot extends Observable {
       .map(({ id }) => id);
     // Absent from the whole list means deleted. Absent from a filtered one may only mean changed.
     const filtered = Boolean(query.search || query.status);
-    await this.cache.mergeRows(page.items.filter(untouched), filtered ? [] : absent);
-    if (filtered) await Promise.all(absent.slice(0, RECHECKS_PER_PAGE).map((id) => this.refresh(id)));
+    // A vehicle with outbox entries goes through `refresh`, which records them in `droppedWork`.
+    const needsRefresh = (id: string) => filtered || this.outbox.of(id).length > 0;
+    const deletedIds = absent.filter((id) => !needsRefresh(id));
+    const refreshIds = absent.filter(needsRefresh).slice(0, RECHECKS_PER_PAGE);
+    await this.cache.mergeRows(page.items.filter(untouched), deletedIds);
+    await Promise.all(refreshIds.map((id) => this.refresh(id)));
     return page;
   }
 
@@ -155,7 +167,16 @@ export class Lot extends Observable {
     }
   }
 
+  /** After a restart, outbox entries can be displayed only if their vehicle is in storage too. */
+  private async persistVehicle(id: string) {
+    const known = this.cache.vehicles.get(id);
+    if (known && this.outbox.of(id).length === 0) await this.cache.keep(known);
+  }
+
   private async forget(id: string) {
+    // Null if this device requested the deletion.
+    const vehicle = this.vehicle(id);
+    if (vehicle && vehicle.unsent.length > 0) await this.droppedWork.add(vehicle);
     const known = this.cache.vehicles.get(id);
     await this.cache.wrote(id, null);
     await this.outbox.discard(this.outbox.of(id));

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { IDLE_POLL_MS } from '@/constants/timing';
 import { openApp, pass, press, see, type } from './support/app';
 import { CAR } from './support/cars';
 import { photoNamed } from './support/photos';
@@ -254,4 +255,23 @@ test('a photographer cannot change the defaults, and is warned of unsent work wh
   await see(/Work on 1 vehicle has not reached the server/);
   await press('Sign out');
   await see('Send code');
+});
+
+test('Inventory names a vehicle that was deleted elsewhere before its photos were uploaded', async () => {
+  const { api } = await openApp({
+    prepare: ({ api }) => Promise.all([api.vehicles.create(CAR), api.dealership.update({ wifiOnly: true })]),
+  });
+  await press(/2021 Honda Accord/);
+  await press('Shoot spin');
+  await press('Shutter');
+  await press('Close camera');
+  await see('1 photo waiting for Wi-Fi');
+  await press('Back');
+
+  const deletion = api.vehicles.list({}).then(({ items }) => api.vehicles.remove(items[0].id));
+  await Promise.all([deletion, pass(IDLE_POLL_MS)]);
+  await see('Someone deleted the 2021 Honda Accord');
+  await see('Stock A1 is no longer in the inventory, so your 1 photo could not be uploaded.');
+  await press('Got it');
+  await waitFor(() => expect(screen.queryByText(/Someone deleted/)).toBeNull());
 });

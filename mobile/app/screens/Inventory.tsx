@@ -4,6 +4,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
+import { DroppedWorkNotice } from '@/components/DroppedWorkNotice';
 import { EmptyState } from '@/components/EmptyState';
 import { FilterTabs } from '@/components/FilterTabs';
 import { SearchField } from '@/components/Form/SearchField';
@@ -109,6 +110,7 @@ export function Inventory({ navigation }: ScreenProps<'Inventory'>) {
       }
     >
       <View style={styles.search}>
+        <DroppedWorkNotice />
         <StuckDeletions />
         <SearchField label="Search stock number or VIN" value={search} onChange={setSearch} />
       </View>

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ComponentType, ReactNode } from 'react';
 import { Button } from '@/components/Button';
+import { DroppedWorkNotice } from '@/components/DroppedWorkNotice';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
@@ -34,6 +35,7 @@ function VehicleGate({ vehicleId, children }: VehicleGateProps) {
   if (vehicle) return children(vehicle);
   return (
     <Screen title="Vehicle">
+      <DroppedWorkNotice vehicleId={vehicleId} />
       <Loaded query={{ data, error, refetch }} what="this vehicle">
         {() => (
           <EmptyState icon="trash-2" title="This vehicle has been deleted">

@@ -90,6 +90,7 @@ export async function openApp({ email = OWNER, prepare = async (_server) => {} }
   await see('Inventory');
 
   return {
+    api,
     device,
     switches: memory.switches,
     async aim(headingDeg, landscape = true) {
