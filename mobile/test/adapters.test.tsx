@@ -67,6 +67,16 @@ test('the interior camera asks for a size that the platform has, and reports an 
   expect(await onReady.mock.calls[0][0].shoot()).toMatchObject({ width: 3024, height: 4032 });
 });
 
+test('the exterior camera requests the 16:9 ratio of its viewfinder', () => {
+  render(<camera.Viewfinder kind="exterior" onReady={jest.fn()} onError={jest.fn()} />);
+  expect(mockView.props).toMatchObject({ ratio: '16:9', pictureSize: '3840x2160' });
+});
+
+test('photo orientation follows the accelerometer, so that the rotation lock does not affect it', () => {
+  render(<camera.Viewfinder kind="exterior" onReady={jest.fn()} onError={jest.fn()} />);
+  expect(mockView.props.responsiveOrientationWhenOrientationLocked).toBe(true);
+});
+
 test('a photo moves out of the cache, and its preview leaves nothing there', async () => {
   disk.set('file:///cache/shot.jpg', { width: 3024, height: 4032 });
   await photos.keep('a.original', 'file:///cache/shot.jpg');

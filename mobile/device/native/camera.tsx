@@ -7,6 +7,9 @@ import type { Camera, Permission, Photo, ViewfinderProps } from '../types';
 /** iOS takes only its presets. Android takes the nearest smaller size. */
 const PICTURE_SIZES = { exterior: '3840x2160', interior: Platform.OS === 'ios' ? 'Photo' : '4032x3024' };
 
+/** Android's CameraX ranks aspect ratio above `pictureSize`, and defaults to 4:3. */
+const ASPECT_RATIOS = { exterior: '16:9', interior: '4:3' } as const;
+
 const permissionOf = ({ granted, status }: PermissionResponse): Permission =>
   granted ? 'granted' : status === 'undetermined' ? 'undecided' : 'denied';
 
@@ -32,6 +35,9 @@ function Viewfinder({ kind, onReady, onError }: ViewfinderProps) {
       facing="back"
       animateShutter={false}
       pictureSize={PICTURE_SIZES[kind]}
+      ratio={ASPECT_RATIOS[kind]}
+      // With the user's rotation lock on, iOS would otherwise tag landscape photos as portrait.
+      responsiveOrientationWhenOrientationLocked
       style={StyleSheet.absoluteFill}
       onCameraReady={() => onReady({ aspect, shoot })}
       onMountError={({ message }) => onError(message)}
