@@ -9,7 +9,7 @@ const UploadsContext = createContext<{ hold: Hold } | null>(null);
 
 /** Keeps the outbox sending for as long as its user is signed in. */
 export function UploadsProvider({ children }: { children: ReactNode }) {
-  const { connection } = useServices();
+  const { connection, device } = useServices();
   const { outbox } = useInventory().lot;
   const { wifiOnly } = useAccount().dealership;
   useEffect(() => outbox.setWifiOnly(wifiOnly), [outbox, wifiOnly]);
@@ -18,6 +18,11 @@ export function UploadsProvider({ children }: { children: ReactNode }) {
     if (!connection.online) return 'offline';
     return wifiOnly && !connection.wifi ? 'wifi' : null;
   });
+  // Auto-lock suspends the app, and the uploads with it.
+  const isSending = useSyncExternalStore(outbox.subscribe, () =>
+    outbox.entries.some(({ sending }) => sending),
+  );
+  useEffect(() => (isSending ? device.keepAwake() : undefined), [device, isSending]);
   const value = useMemo(() => ({ hold }), [hold]);
   return <UploadsContext value={value}>{children}</UploadsContext>;
 }

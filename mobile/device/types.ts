@@ -52,6 +52,7 @@ export type Motion = {
 
 /** Pictures that outlive the app's process. */
 export type PhotoFiles = {
+  /** Copies the file. `temporaryUri` stays valid until `release`, so that a failed save can be retried. */
   keep(name: string, temporaryUri: string): Promise<void>;
   /** Writes an upright JPEG, never enlarged. */
   shrink(from: string, to: string, maxSide: number): Promise<void>;
@@ -62,7 +63,7 @@ export type PhotoFiles = {
   partAt(uri: string): Promise<FilePart>;
   remove(name: string): Promise<void>;
   list(): Promise<string[]>;
-  /** Frees a temporary photo that will not be kept. */
+  /** Deletes a temporary file. Never throws. */
   release(temporaryUri: string): void;
   freeBytes(): Promise<number>;
 };
@@ -113,5 +114,7 @@ export type Device = {
   outputs: Outputs;
   /** Keeps the screen awake and turned one way, until the returned function is called. */
   holdScreen(orientation: 'landscape' | 'portrait'): () => void;
+  /** Disables auto-lock until the returned function is called. */
+  keepAwake(): () => void;
   buzz(): void;
 };

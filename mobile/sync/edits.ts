@@ -1,5 +1,6 @@
 import {
   type AngleCount,
+  headingOf,
   type HotspotFields,
   MAX_HOTSPOTS,
   Refusal,
@@ -21,18 +22,10 @@ export type Shot = Omit<FrameFacts, 'capturedAt' | 'angleCount'> & { photo: Phot
 
 const stockTaken = (message: string) => new Refusal('stock_taken', message, { stockNo: message });
 
-/** Sending only what differs lets two people edit different fields of one thing. */
-export function changedFields<Fields extends object>(before: Record<keyof Fields, unknown>, after: Fields) {
-  const changed = Object.entries(after).filter(
-    ([name, value]) => value !== undefined && value !== before[name as keyof Fields],
-  );
-  return Object.fromEntries(changed) as Partial<Fields>;
-}
-
 /** Everything a user can do to a vehicle with no network. Each resolves once the change is safely stored. */
 export function createEdits(lot: Lot) {
   const { outbox, library } = lot;
-  const { clock, connection, newId } = lot.parts;
+  const { clock, connection, newId, photos } = lot.parts;
 
   function vehicleOf(id: string) {
     const vehicle = lot.vehicle(id);
@@ -82,6 +75,17 @@ export function createEdits(lot: Lot) {
 
   const sizeOf = ({ width, height }: Photo) => ({ width, height });
 
+  async function submitFrame(id: string, { photo, ...shot }: Shot) {
+    const { frames, angleCount } = vehicleOf(id);
+    const old = frames.find(({ kind, index }) => kind === shot.kind && index === shot.index);
+    // The later photo wins, so a retake must be later even if this phone's clock runs behind another's.
+    const capturedAt = new Date(
+      Math.max(clock.now(), old ? Date.parse(old.capturedAt) + 1 : 0),
+    ).toISOString();
+    const facts = { ...shot, capturedAt, angleCount };
+    await submitPhoto(id, photo, { type: 'frame', photoId: newId(), size: sizeOf(photo), facts });
+  }
+
   return {
     async addVehicle(fields: VehicleFields, angleCount: AngleCount) {
       const id = newId();
@@ -108,23 +112,35 @@ export function createEdits(lot: Lot) {
 
     deleteVehicle: (id: string) => lot.submit(id, { type: 'deleteVehicle' }),
 
-    async addFrame(id: string, { photo, ...shot }: Shot) {
-      const { frames, angleCount } = vehicleOf(id);
-      const old = frames.find(({ kind, index }) => kind === shot.kind && index === shot.index);
-      // The later photo wins, so a retake must be later even if this phone's clock runs behind another's.
-      const capturedAt = new Date(
-        Math.max(clock.now(), old ? Date.parse(old.capturedAt) + 1 : 0),
-      ).toISOString();
-      const facts = { ...shot, capturedAt, angleCount };
-      await submitPhoto(id, photo, { type: 'frame', photoId: newId(), size: sizeOf(photo), facts });
+    async addFrame(id: string, shot: Shot) {
+      await submitFrame(id, shot);
+      photos.release(shot.photo.uri);
+    },
+
+    /** `lap` has one photo for each angle, clockwise from the nose. Safe to retry after a failure. */
+    async importLap(id: string, angleCount: AngleCount, lap: Photo[]) {
+      if (angleCount !== vehicleOf(id).angleCount)
+        await lot.submit(id, { type: 'editVehicle', fields: { angleCount } });
+      for (const [index, photo] of lap.entries())
+        await submitFrame(id, { kind: 'exterior', index, headingDeg: headingOf(index, angleCount), photo });
+      for (const photo of lap) photos.release(photo.uri);
     },
 
     async importPanorama(id: string, photo: Photo) {
       if (photo.width > 0) requirePanoramaShape(photo);
       await submitPhoto(id, photo, { type: 'panorama', photoId: newId(), size: sizeOf(photo) });
+      photos.release(photo.uri);
     },
 
-    saveSpin: (id: string, settings: SpinSettings) => lot.submit(id, { type: 'saveSpin', settings }),
+    saveSpin(id: string, settings: SpinSettings) {
+      // This entry supersedes an unsent one, which may hold the only record of `maxResolution`.
+      const unsent = outbox
+        .of(id)
+        .map(({ change }) => change)
+        .findLast((change) => change.type === 'saveSpin');
+      const maxResolution = settings.maxResolution ?? unsent?.settings.maxResolution;
+      return lot.submit(id, { type: 'saveSpin', settings: { ...settings, maxResolution } });
+    },
 
     async addHotspot(id: string, hotspotId: string, fields: HotspotFields) {
       if (vehicleOf(id).hotspots.length >= MAX_HOTSPOTS)
@@ -136,8 +152,10 @@ export function createEdits(lot: Lot) {
       if (Object.keys(fields).length > 0) await lot.submit(id, { type: 'editHotspot', hotspotId, fields });
     },
 
-    setCloseup: (id: string, hotspotId: string, photo: Photo) =>
-      submitPhoto(id, photo, { type: 'closeup', hotspotId, photoId: newId() }),
+    async setCloseup(id: string, hotspotId: string, photo: Photo) {
+      await submitPhoto(id, photo, { type: 'closeup', hotspotId, photoId: newId() });
+      photos.release(photo.uri);
+    },
 
     deleteHotspot: (id: string, hotspotId: string) => lot.submit(id, { type: 'deleteHotspot', hotspotId }),
   };

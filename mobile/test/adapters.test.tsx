@@ -77,9 +77,10 @@ test('photo orientation follows the accelerometer, so that the rotation lock doe
   expect(mockView.props.responsiveOrientationWhenOrientationLocked).toBe(true);
 });
 
-test('a photo moves out of the cache, and its preview leaves nothing there', async () => {
+test('a kept and released photo and its preview leave nothing in the cache', async () => {
   disk.set('file:///cache/shot.jpg', { width: 3024, height: 4032 });
   await photos.keep('a.original', 'file:///cache/shot.jpg');
+  photos.release('file:///cache/shot.jpg');
   await photos.shrink('a.original', 'a.preview', 1024);
   expect(Object.fromEntries(disk)).toEqual({
     'file:///documents/photos/a.original.jpg': { width: 3024, height: 4032 },
@@ -90,6 +91,13 @@ test('a photo moves out of the cache, and its preview leaves nothing there', asy
   await photos.remove('a.original');
   await photos.remove('a.original');
   expect([await photos.list(), await photos.part('a.original')]).toEqual([['a.preview'], null]);
+});
+
+test('a temporary photo can be kept a second time, as a retried import does', async () => {
+  disk.set('file:///cache/picked.jpg', { width: 4032, height: 3024 });
+  await photos.keep('first', 'file:///cache/picked.jpg');
+  await photos.keep('second', 'file:///cache/picked.jpg');
+  expect(await photos.list()).toEqual(['first', 'second']);
 });
 
 test('sharing needs no photo access, and saving asks only to add', async () => {

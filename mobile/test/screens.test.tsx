@@ -275,3 +275,30 @@ test('Inventory names a vehicle that was deleted elsewhere before its photos wer
   await press('Got it');
   await waitFor(() => expect(screen.queryByText(/Someone deleted/)).toBeNull());
 });
+
+test('the screen stays awake for as long as a photo is uploading', async () => {
+  const { device, switches } = await openCar('draft');
+  await press('Shoot spin');
+  switches.delayMs = 5000;
+  await press('Shutter');
+  await press('Close camera');
+  await see('Uploading 1 of 1');
+  const releaseWakeLock = device.keepAwake.mock.results.at(-1).value;
+  expect(releaseWakeLock).not.toHaveBeenCalled();
+  await see(/^1 of 24 uploaded/);
+  expect(releaseWakeLock).toHaveBeenCalled();
+});
+
+test('an imported panorama replaces an existing interior only after Replace is pressed', async () => {
+  const { device } = await openCar('draft');
+  device.picker.choose.mockResolvedValue([photoNamed('cabin.jpg', 4000, 2000)]);
+  await press('Interior', 'tab');
+  await press('Shoot interior');
+  await press('Shutter');
+  await press('Close camera');
+  await press('Import 360°');
+  await see('Replace the interior?');
+  expect(screen.queryByText('Imported 360° picture')).toBeNull();
+  await press('Replace');
+  await see('Imported 360° picture');
+});

@@ -29,8 +29,8 @@ import { useInventory } from '@/context/InventoryContext';
 import type { Photo } from '@/device/types';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { changedFields } from '@/sync/edits';
 import type { LotVehicle } from '@/sync/lot';
+import { changedFields } from '@/utils/changedFields';
 import { labelledOptions, optionsOf } from '@/utils/options';
 import { type VehicleScreenProps, withVehicle } from './withVehicle';
 

@@ -1,4 +1,4 @@
-import { ANGLE_COUNTS, type AngleCount, headingOf } from '@lotlap/domain';
+import { ANGLE_COUNTS, type AngleCount } from '@lotlap/domain';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -41,14 +41,7 @@ function Arrange({ vehicle, navigation, photos, onChooseAgain }: ArrangeProps) {
   const restarts = count !== vehicle.angleCount;
 
   const save = useAction(async () => {
-    if (restarts) await edits.editVehicle(vehicle.id, { angleCount: count });
-    for (const [index, photo] of lap.entries())
-      await edits.addFrame(vehicle.id, {
-        kind: 'exterior',
-        index,
-        headingDeg: headingOf(index, count),
-        photo,
-      });
+    await edits.importLap(vehicle.id, count, lap);
     if (navigation.isFocused()) navigation.replace('SpinEditor', { vehicleId: vehicle.id });
   });
 

@@ -6,7 +6,6 @@ import { Cells, Split } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { PanoramaView, STRAIGHT_AHEAD } from '@/components/PanoramaView';
 import { Section } from '@/components/Section';
-import { useConfirm } from '@/context/ConfirmContext';
 import { useInventory } from '@/context/InventoryContext';
 import { useServices } from '@/context/ServicesContext';
 import type { Photo } from '@/device/types';
@@ -39,24 +38,36 @@ function StitchNotice({ vehicle }: TabProps) {
 export function Interior({ vehicle }: TabProps) {
   const { picker } = useServices().device;
   const { edits } = useInventory();
-  const confirm = useConfirm();
   const shoot = useShoot(vehicle);
   const [direction, setDirection] = useState(STRAIGHT_AHEAD);
   const cabin = cabinOf(vehicle);
   const lap = lapOf(vehicle, 'interior');
+  const [replacement, setReplacement] = useState<Photo | null>(null);
 
-  const keep = useAction((photo: Photo) => edits.importPanorama(vehicle.id, photo));
+  const keep = useAction(async (photo: Photo) => {
+    setReplacement(null);
+    await edits.importPanorama(vehicle.id, photo);
+  });
   const pick = useAction(async () => {
     const [photo] = await picker.choose(false);
     if (!photo) return;
-    if (!cabin) return keep.run(photo);
-    confirm({
-      title: 'Replace the interior?',
-      message: 'The picture you chose takes the place of the interior photos that this vehicle has now.',
-      action: 'Replace',
-      onConfirm: () => keep.run(photo),
-    });
+    if (cabin) setReplacement(photo);
+    else keep.run(photo);
   });
+
+  // Not a sheet: on iOS the picker resolves while it is still closing, when no Modal can be presented.
+  const confirmation = replacement && (
+    <Notice
+      tone="warning"
+      title="Replace the interior?"
+      message="The picture you chose takes the place of the interior photos that this vehicle has now."
+    >
+      <Cells minWidth={120}>
+        <Button label="Cancel" variant="secondary" onPress={() => setReplacement(null)} />
+        <Button label="Replace" variant="destructive" onPress={() => keep.run(replacement)} />
+      </Cells>
+    </Notice>
+  );
 
   const buttons = (
     <Cells minWidth={175}>
@@ -84,7 +95,7 @@ export function Interior({ vehicle }: TabProps) {
           lead={
             <>
               <PanoramaView cabin={cabin} direction={direction} onLook={setDirection} />
-              {buttons}
+              {confirmation ?? buttons}
             </>
           }
         >

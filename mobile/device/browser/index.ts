@@ -1,5 +1,5 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { createStore, del, get, keys, set } from 'idb-keyval';
+import { keepAwake } from '../keepAwake';
 import { createNetwork } from '../network';
 import { nicety } from '../nicety';
 import type { Device, Storage } from '../types';
@@ -31,11 +31,11 @@ export const createBrowserDevice = (apiUrl: string): Device => ({
   network: createNetwork(apiUrl),
   storage: database('records'),
   secrets: database('session'),
+  keepAwake,
   // A page cannot turn the screen, so the camera screen asks the user to.
   holdScreen() {
-    nicety(activateKeepAwakeAsync);
     nicety(() => navigator.storage.persist());
-    return () => nicety(deactivateKeepAwake);
+    return keepAwake();
   },
   buzz: () => nicety(() => navigator.vibrate(BUZZ_MS)),
 });

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { impactAsync } from 'expo-haptics';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { keepAwake } from '../keepAwake';
 import { createNetwork } from '../network';
 import { nicety } from '../nicety';
 import type { Device } from '../types';
@@ -30,11 +30,12 @@ export function createNativeDevice(apiUrl: string): Device {
       keys: AsyncStorage.getAllKeys,
     },
     secrets: { get: getItemAsync, set: setItemAsync, remove: deleteItemAsync },
+    keepAwake,
     holdScreen(orientation) {
-      nicety(activateKeepAwakeAsync);
+      const releaseWakeLock = keepAwake();
       if (orientation === 'landscape') nicety(() => lockAsync(OrientationLock.LANDSCAPE));
       return () => {
-        nicety(deactivateKeepAwake);
+        releaseWakeLock();
         turnUpright();
       };
     },

@@ -14,7 +14,16 @@ function erase(file: File) {
 
 async function keep(name: string, temporaryUri: string) {
   folder().create({ idempotent: true });
-  await new File(temporaryUri).move(fileOf(name), { overwrite: true });
+  await new File(temporaryUri).copy(fileOf(name), { overwrite: true });
+}
+
+function release(temporaryUri: string) {
+  try {
+    erase(new File(temporaryUri));
+  } catch (error) {
+    // The file is in the cache directory, which the system purges anyway.
+    console.warn(`Failed to delete ${temporaryUri}`, error);
+  }
 }
 
 async function uri(name: string) {
@@ -28,6 +37,7 @@ const partAt = async (fileUri: string) => ({ uri: fileUri, name: 'photo.jpg', ty
 export const photos: PhotoFiles = {
   partAt,
   keep,
+  release,
   uri,
   async shrink(from, to, maxSide) {
     const context = ImageManipulator.manipulate(fileOf(from).uri);
@@ -38,6 +48,7 @@ export const photos: PhotoFiles = {
     // Each holds a decoded photo, which the garbage collector would be slow to free.
     for (const held of [context, whole, small]) held.release();
     await keep(to, saved.uri);
+    release(saved.uri);
   },
   async part(name) {
     const found = await uri(name);
@@ -50,6 +61,5 @@ export const photos: PhotoFiles = {
           .list()
           .map(({ name }) => name.replace(/\.jpg$/, ''))
       : [],
-  release: (temporaryUri) => erase(new File(temporaryUri)),
   freeBytes: async () => Paths.availableDiskSpace,
 };

@@ -59,6 +59,7 @@ export async function openApp({ email = OWNER, prepare = async (_server) => {} }
       printer: { inline: async (uri) => `data:${uri}`, print: jest.fn(async () => 'file:///report.pdf') },
     },
     holdScreen: jest.fn(() => jest.fn()),
+    keepAwake: jest.fn(() => jest.fn()),
     buzz: jest.fn(),
   };
 

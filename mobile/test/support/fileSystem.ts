@@ -19,10 +19,10 @@ class File {
   delete() {
     if (!disk.delete(this.uri)) throw new Error('File does not exist');
   }
-  async move(to) {
+  async copy(to) {
+    if (!this.exists) throw new Error('File does not exist');
     if (!folders.has(to.uri.replace(/\/[^/]+$/, ''))) throw new Error('Folder does not exist');
     disk.set(to.uri, disk.get(this.uri));
-    this.delete();
   }
 }
 
