@@ -8,7 +8,14 @@ import { drainOnSignal } from './process.ts';
 function yieldToApi(by: number) {
   const threads = process.platform === 'linux' ? readdirSync('/proc/self/task').map(Number) : [0];
   const niceness = Math.min(19, getPriority() + by);
-  for (const thread of threads) setPriority(thread, niceness);
+  for (const thread of threads) {
+    try {
+      setPriority(thread, niceness);
+    } catch (error) {
+      // ESRCH: the thread has exited since it was listed.
+      if ((error as { info?: { code: string } }).info?.code !== 'ESRCH') throw error;
+    }
+  }
 }
 
 /** The life of a supervised worker process. */

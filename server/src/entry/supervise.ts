@@ -17,7 +17,10 @@ export function superviseWorker(entry = PRODUCTION_WORKER, environment = process
   async function keepRunning() {
     while (!stopping) {
       child = fork(fileURLToPath(entry), { env });
-      await once(child, 'exit');
+      // `once` rejects if the process cannot be spawned, as when the machine is out of memory.
+      await once(child, 'exit').catch((error: Error) =>
+        console.error(`Cannot start a worker: ${error.message}`),
+      );
       if (!stopping) await sleep(RESTART_DELAY_MS);
     }
   }

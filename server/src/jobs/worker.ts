@@ -103,6 +103,8 @@ export async function startWorker(services: Services, onLost: (error: Error) => 
       pollInterval: 1000,
       parsedCronItems: [],
       noHandleSignals: true,
+      // Without batching, the library neither awaits these writes in `stop()` nor handles their rejections.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       events,
       logger,
     });
