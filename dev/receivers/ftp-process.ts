@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { FtpSrv } from 'ftp-srv';
 import { FTP_LOGIN } from './ftp.ts';
 
@@ -7,7 +8,9 @@ const silent: object = new Proxy({}, { get: () => () => silent });
 const server = new FtpSrv({
   url: `ftp://127.0.0.1:${port}`,
   pasv_url: '127.0.0.1',
-  pasv_min: 20_000,
+  // ftp-srv probes a port and binds it later, so two receivers that start at the same port would collide.
+  pasv_min: randomInt(20_000, 30_000),
+  pasv_max: 32_000,
   log: silent,
 });
 
@@ -17,9 +20,9 @@ server.on('login', ({ username, password }, resolve, reject) =>
     : reject(new Error('Login incorrect.')),
 );
 
+await server.listen();
+
 // ftp-srv leaves a rejection unhandled after some refusals, which is why it has a process of its own.
 process.on('unhandledRejection', () => {});
 process.on('disconnect', () => process.exit());
-
-await server.listen();
 process.send?.('listening');

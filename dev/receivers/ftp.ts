@@ -1,5 +1,4 @@
 import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { freePort } from '../ports.ts';
@@ -13,6 +12,12 @@ export async function startFtpReceiver(root: string, preferredPort = 0) {
   const child = fork(join(import.meta.dirname, 'ftp-process.ts'), [root, String(port)], {
     execArgv: ['--import', 'tsx'],
   });
-  await once(child, 'message');
+  await new Promise((resolve, reject) => {
+    child.once('message', resolve);
+    child.on('error', reject);
+    child.once('exit', (code) =>
+      reject(new Error(`The FTP receiver on port ${port} exited with code ${code}`)),
+    );
+  });
   return { port, root, stop: () => child.kill('SIGKILL') };
 }

@@ -1,9 +1,10 @@
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { signIn } from '@lotlap/dev/client';
-import { freePort, listen } from '@lotlap/dev/ports';
+import { listen } from '@lotlap/dev/ports';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createEnvironment } from '../support/environment.ts';
+import { reservePort } from '../support/ports.ts';
 import { startEntry } from '../support/processes.ts';
 
 const { variables, mailbox, remove } = await createEnvironment();
@@ -29,7 +30,7 @@ test('a missing model is named', async () => {
 });
 
 test('an unreachable PostgreSQL is named, without its password', async () => {
-  const port = await freePort();
+  const port = await reservePort();
   const output = await refusal('serve', {
     ...variables,
     DATABASE_URL: `postgres://lotlap:db-secret@127.0.0.1:${port}/lotlap`,

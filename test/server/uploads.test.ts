@@ -4,7 +4,7 @@ import { request } from 'node:http';
 import { MAX_PHOTO_BYTES } from '@lotlap/domain';
 import { expect, test } from 'vitest';
 import { sweepBundles } from '../../server/src/media/bundles.ts';
-import { anyJpeg, anyPhoto, exterior, formOf } from '../support/photos.ts';
+import { anyJpeg, exterior, formOf } from '../support/photos.ts';
 import { newCar } from '../support/seed.ts';
 import { orphanFiles, watchWrites } from '../support/storage.ts';
 import { useServer } from '../support/use-server.ts';
@@ -113,7 +113,7 @@ test('an upload that breaks off is not recorded', async () => {
   const url = `${server.url}/vehicles/${id}/frames`;
 
   const dropped = request(url, { method: 'POST', headers: { ...headers, 'content-length': body.length } });
-  dropped.write(body.subarray(0, -100), () => setTimeout(() => dropped.destroy(), 100));
+  dropped.write(body.subarray(0, -100), () => dropped.destroy());
   await once(dropped, 'error');
 
   const short = await fetch(url, { method: 'POST', headers, body: body.subarray(0, -100) });
@@ -139,12 +139,10 @@ test('a full disk gives a 503, and the retry succeeds', async () => {
 });
 
 test('frames that arrive together always complete the lap', async () => {
-  const photo = await anyPhoto();
+  const file = await anyJpeg();
   for (let round = 0; round < 8; round++) {
     const { id } = await addVehicle();
-    await Promise.all(
-      Array.from({ length: 36 }, (_, index) => api.vehicles.upload(id, exterior(index), photo)),
-    );
+    await Promise.all(Array.from({ length: 36 }, (_, index) => post(id, { ...exterior(index), file })));
     expect(await api.vehicles.get(id)).toMatchObject({ status: 'captured', photoCount: 36 });
   }
 });

@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { dropDatabase, ensureDatabase } from '@lotlap/dev/database';
 import { startMailbox } from '@lotlap/dev/mailbox';
 import { unpackModels } from '@lotlap/dev/models/unpack';
-import { freePort } from '@lotlap/dev/ports';
 import { builtViewer } from './builds.ts';
+import { reservePort } from './ports.ts';
 
 export type Variables = Record<string, string | undefined>;
 
@@ -17,7 +17,7 @@ export async function createEnvironment(overrides: Variables = {}) {
   const media = await mkdtemp(join(tmpdir(), 'lotlap-test-'));
   const mailbox = await startMailbox();
   const DATABASE_URL = await ensureDatabase(database);
-  const port = await freePort();
+  const port = await reservePort();
 
   return {
     mailbox,
@@ -41,7 +41,7 @@ export async function createEnvironment(overrides: Variables = {}) {
     async remove() {
       await mailbox.stop();
       await dropDatabase(database);
-      await rm(media, { recursive: true, force: true });
+      await rm(media, { recursive: true, force: true, maxRetries: 5 });
     },
   };
 }

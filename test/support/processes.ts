@@ -12,21 +12,24 @@ export function startProgram(command: string, args: string[], variables: Variabl
     env: { PATH, HOME, ...variables } as Variables as NodeJS.ProcessEnv,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
-  const exited = once(child, 'close').then(([code]) => code as number | null);
+  // `once()` would reject on a spawn error, possibly before anything awaits `exited`.
+  const exited = new Promise<number | null>((resolve) => child.on('close', resolve));
+  const isRunning = () => child.exitCode === null && child.signalCode === null;
   let output = '';
+  child.on('error', (error) => (output += error.message));
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
 
   const waitFor = (check: () => unknown) =>
     until(async () => {
       if (await check()) return true;
-      if (child.exitCode !== null) throw new Error(`${command} ended early: ${output}`);
+      if (!isRunning()) throw new Error(`${command} ended early: ${output}`);
     });
 
   return {
     pid: child.pid!,
     exited,
     output: () => output,
-    isRunning: () => child.exitCode === null && child.signalCode === null,
+    isRunning,
     says: (text: string) => waitFor(() => output.includes(text)),
     listensOn: (port: number) =>
       waitFor(() => {

@@ -3,8 +3,8 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { until } from '@lotlap/dev/client';
-import { freePort } from '@lotlap/dev/ports';
 import { AwsClient } from 'aws4fetch';
+import { reservePort } from './ports.ts';
 import { startProgram } from './processes.ts';
 
 const SECRET = 'right-secret';
@@ -18,7 +18,7 @@ function newHome() {
 async function run(home: string, port: number, command: string, args: string[]) {
   const program = startProgram(command, args, { HOME: home }, home);
   await program.listensOn(port);
-  return () => program.stop().then(() => rmSync(home, { recursive: true, force: true }));
+  return () => program.stop().then(() => rmSync(home, { recursive: true, force: true, maxRetries: 5 }));
 }
 
 /** A self-signed certificate for one host name. */
@@ -38,7 +38,7 @@ export async function startVsftpd(
   more: string[] = [],
 ) {
   const { home, root } = newHome();
-  const port = await freePort();
+  const port = await reservePort();
   writeFileSync(join(home, 'passwords'), `${SECRET}\n`);
   writeFileSync(join(home, 'tls.pem'), Object.values(certificate ?? {}).join(''));
   const switchedOn = [
@@ -78,9 +78,9 @@ export async function startVsftpd(
 }
 
 /** Each start makes a new host key. */
-export async function startSftp(rclone: string, preferredPort = 0) {
+export async function startSftp(rclone: string, previousPort?: number) {
   const { home, root } = newHome();
-  const port = await freePort(preferredPort);
+  const port = previousPort ?? (await reservePort());
   const args = [
     'serve',
     'sftp',
@@ -107,7 +107,7 @@ export async function startS3(weed: string) {
       identities: [{ name: 'test', credentials, actions: ['Admin', 'Read', 'Write', 'List'] }],
     }),
   );
-  const port = await freePort();
+  const port = await reservePort();
   const args =
     `server -dir=${root} -ip=127.0.0.1 -ip.bind=127.0.0.1 -master.telemetry=false -master.volumeSizeLimitMB=256 -volume.max=100 -s3 -s3.port=${port} -s3.port.iceberg=0 -s3.config=s3.json`.split(
       ' ',
@@ -121,7 +121,7 @@ export async function startS3(weed: string) {
     'filer.port.grpc',
     's3.port.grpc',
   ])
-    args.push(`-${name}=${await freePort()}`);
+    args.push(`-${name}=${await reservePort()}`);
   const stop = await run(home, port, weed, args);
 
   const admin = new AwsClient({
@@ -130,6 +130,15 @@ export async function startS3(weed: string) {
     service: 's3',
     region: 'us-east-1',
   });
-  await until(async () => (await admin.fetch(`http://127.0.0.1:${port}/media`, { method: 'PUT' })).ok);
+  const bucketUrl = `http://127.0.0.1:${port}/media`;
+  // The gateway listens before the filer and the volume server behind it are ready.
+  const repeatRequest = (url: string, init: RequestInit, expectedStatuses: number[]) =>
+    until(async () => {
+      const response = await admin.fetch(url, init).catch(() => null);
+      return response && expectedStatuses.includes(response.status);
+    });
+  await repeatRequest(bucketUrl, { method: 'PUT' }, [200, 409]);
+  await repeatRequest(`${bucketUrl}/probe`, { method: 'PUT', body: 'probe' }, [200]);
+  await repeatRequest(`${bucketUrl}/probe`, { method: 'DELETE' }, [204]);
   return { url: `http://lotlap:${SECRET}@127.0.0.1:${port}/media`, stop };
 }

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createServer, type Socket } from 'node:net';
 import { createInterface } from 'node:readline';
 import { buffer } from 'node:stream/consumers';
@@ -15,22 +14,22 @@ export async function startScriptedFtp(
   const appeared: string[] = [];
   let uploads = 0;
 
-  const data = createServer();
+  const data = createServer((socket) => socket.on('error', () => {}));
   const dataPort = await listen(data);
 
   async function serve(socket: Socket) {
     const say = (reply: string) => socket.write(`${reply}\r\n`);
-    let content = Promise.resolve(Buffer.alloc(0));
+    let dataSocket: Promise<Socket> | undefined;
     let renaming = '';
     say('220 Ready');
-    for await (const line of createInterface(socket)) {
+    for await (const line of createInterface(socket).on('error', () => {})) {
       const [command, name = ''] = line.split(' ');
       if (command === 'PASV') {
-        content = once(data, 'connection').then(([link]) => buffer(link));
+        dataSocket = new Promise((resolve) => data.once('connection', resolve));
         say(`227 Entering Passive Mode (127,0,0,9,${dataPort >> 8},${dataPort & 255})`);
-      } else if (command === 'STOR') {
+      } else if (command === 'STOR' && dataSocket) {
         say('150 Send it');
-        files.set(name, await content);
+        files.set(name, await buffer(await dataSocket));
         const fault = afterUpload(++uploads);
         if (fault === 'drop') return void socket.resetAndDestroy();
         if (!fault) say('226 Stored');
