@@ -6,7 +6,8 @@ import { Picture } from '@/components/Picture';
 import { Stage } from '@/components/Stage';
 import { Stepper } from '@/components/Stepper';
 import type { Cabin } from '@/utils/cabin';
-import { lensOn, type PanoramaLens } from './lens';
+import { Cylinder } from './Cylinder';
+import { createProjection, type Projection } from './projection';
 
 const STEP_DEG = 30;
 const BEARINGS = ['Looking ahead', 'Looking right', 'Looking back', 'Looking left'];
@@ -19,27 +20,8 @@ type PanoramaViewProps = {
   onLook: (direction: Direction) => void;
   onTap?: (direction: Direction) => void;
   /** Drawn over the picture. */
-  children?: (lens: PanoramaLens, size: Size) => ReactNode;
+  children?: (projection: Projection, size: Size) => ReactNode;
 };
-
-/** The circle is laid out twice, so that the window can cross its ends. A drag moves it and lays nothing out. */
-function Circle({ cabin: { pictures, leftDeg, heightDeg }, lens }: { cabin: Cabin; lens: PanoramaLens }) {
-  const lapWidth = 360 * lens.pointsPerDeg;
-  const { x, y } = lens.pointOf({ yawDeg: leftDeg, pitchDeg: heightDeg / 2 });
-  const size = { width: lapWidth / pictures.length + 0.5, height: heightDeg * lens.pointsPerDeg };
-  return (
-    <View
-      style={[
-        styles.circle,
-        { transform: [{ translateX: wrap(x, lapWidth) - lapWidth }, { translateY: y }] },
-      ]}
-    >
-      {[...pictures, ...pictures].map((picture, at) => (
-        <Picture key={at} {...picture} loading="eager" style={[size, styles.overlap]} />
-      ))}
-    </View>
-  );
-}
 
 export function PanoramaView({ cabin, direction, onLook, onTap, children }: PanoramaViewProps) {
   const [grabbed, setGrabbed] = useState<Direction | null>(null);
@@ -47,7 +29,8 @@ export function PanoramaView({ cabin, direction, onLook, onTap, children }: Pano
     <View>
       <Stage aspect={4 / 3}>
         {(size) => {
-          const lens = lensOn(direction, cabin.band, size);
+          if (size.width === 0) return null;
+          const projection = createProjection(direction, cabin.band, size);
           return (
             <>
               <DragArea
@@ -56,19 +39,20 @@ export function PanoramaView({ cabin, direction, onLook, onTap, children }: Pano
                 aria-label="Interior preview"
                 style={StyleSheet.absoluteFill}
                 onDrag={({ x, y }) => {
-                  const from = grabbed ?? lens.centre;
+                  const from = grabbed ?? projection.center;
                   setGrabbed(from);
-                  onLook({
-                    yawDeg: from.yawDeg - x / lens.pointsPerDeg,
-                    pitchDeg: from.pitchDeg + y / lens.pointsPerDeg,
-                  });
+                  const dragged = {
+                    yawDeg: from.yawDeg - x / projection.pointsPerDeg,
+                    pitchDeg: from.pitchDeg + y / projection.pointsPerDeg,
+                  };
+                  onLook(createProjection(dragged, cabin.band, size).center);
                 }}
                 onDrop={() => setGrabbed(null)}
-                onTap={(point) => onTap?.(lens.directionAt(point))}
+                onTap={(point) => onTap?.(projection.unproject(point))}
               >
-                <Circle cabin={cabin} lens={lens} />
+                <Cylinder cabin={cabin} projection={projection} />
               </DragArea>
-              {children?.(lens, size)}
+              {children?.(projection, size)}
             </>
           );
         }}
@@ -80,8 +64,3 @@ export function PanoramaView({ cabin, direction, onLook, onTap, children }: Pano
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  circle: { position: 'absolute', flexDirection: 'row', pointerEvents: 'none' },
-  overlap: { marginRight: -0.5 },
-});

@@ -1,15 +1,10 @@
 import {
-  clamp,
-  type Direction,
   type Hotspot,
   type HotspotPlace,
-  invert,
   mapPoint,
   type Point,
-  pointOfDirection,
   SEVERITY_LABELS,
   type Size,
-  turnBetween,
   viewName,
 } from '@lotlap/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -31,20 +26,11 @@ import { cabinOf } from '@/utils/cabin';
 import { newId } from '@/utils/ids';
 import { labelledOptions } from '@/utils/options';
 import { countOf, joinFacts } from '@/utils/text';
-import { TabPage, type TabProps } from './TabPage';
+import { TabPage, type TabProps } from '../TabPage';
+import { getDirection, toExteriorPlace, toInteriorPlace } from './coordinates';
 
 const TARGETS = labelledOptions({ exterior: 'Outside', interior: 'Inside' });
 const MIDDLE: Point = { x: 0.5, y: 0.5 };
-
-const directionOf = ({ yawDeg, pitchDeg }: Hotspot): Direction => ({
-  yawDeg: yawDeg ?? 0,
-  pitchDeg: pitchDeg ?? 0,
-});
-
-const placeInside = ({ yawDeg, pitchDeg }: Direction): HotspotPlace => {
-  const direction = { yawDeg: turnBetween(0, yawDeg), pitchDeg: clamp(pitchDeg, -90, 90) };
-  return { target: 'interior', frameIndex: null, ...direction, ...pointOfDirection(direction) };
-};
 
 const describe = ({ severity, panel, frameIndex }: Hotspot, angleCount: number) =>
   joinFacts(
@@ -64,25 +50,13 @@ export function Hotspots({ vehicle }: TabProps) {
   const hasSpin = view.pictures.some(Boolean);
   const inside = cabin && (target === 'interior' || !hasSpin) ? cabin : null;
 
-  /** Stored against the photo as shot, so that it stays on its spot when the spin is aligned or cropped again. */
-  function placeOutside(point: Point): HotspotPlace {
-    const { x, y } = mapPoint(invert(transform), point);
-    return {
-      target: 'exterior',
-      frameIndex: view.index,
-      x: clamp(x, 0, 1),
-      y: clamp(y, 0, 1),
-      yawDeg: null,
-      pitchDeg: null,
-    };
-  }
-
+  const placeOutside = (point: Point) => toExteriorPlace(point, view.index, transform);
   const add = (place: HotspotPlace) =>
     navigation.navigate('Hotspot', { vehicleId, hotspotId: newId(), place });
   const open = ({ id }: Hotspot) => navigation.navigate('Hotspot', { vehicleId, hotspotId: id });
   function show(hotspot: Hotspot) {
     setTarget(hotspot.target);
-    if (hotspot.frameIndex === null) setDirection(directionOf(hotspot));
+    if (hotspot.frameIndex === null) setDirection(getDirection(hotspot));
     else view.onTurn(hotspot.frameIndex);
   }
 
@@ -116,14 +90,15 @@ export function Hotspots({ vehicle }: TabProps) {
       cabin={inside}
       direction={direction}
       onLook={setDirection}
-      onTap={(at) => add(placeInside(at))}
+      onTap={(at) => add(toInteriorPlace(at))}
     >
-      {(lens, size) =>
+      {(projection, size) =>
         hotspots
           .filter((hotspot) => hotspot.target === 'interior')
-          .map((hotspot) =>
-            pin(hotspot, lens.pointOf(directionOf(hotspot)), size, (to) => placeInside(lens.directionAt(to))),
-          )
+          .map((hotspot) => {
+            const at = projection.project(getDirection(hotspot));
+            return at && pin(hotspot, at, size, (to) => toInteriorPlace(projection.unproject(to)));
+          })
       }
     </PanoramaView>
   ) : (
@@ -184,7 +159,7 @@ export function Hotspots({ vehicle }: TabProps) {
             label="Add hotspot"
             icon="plus"
             variant="secondary"
-            onPress={() => add(inside ? placeInside(direction) : placeOutside(MIDDLE))}
+            onPress={() => add(inside ? toInteriorPlace(direction) : placeOutside(MIDDLE))}
           />
           <Button
             label="Damage report"
