@@ -67,7 +67,8 @@ test('a file is previewed, corrected and imported', async () => {
   await phone.see('Stock 00417 · 27,302 km');
   await phone.button('Import').click();
 
-  await phone.see('File import');
+  await phone.see('History');
+  await phone.see('lot.csv');
   await phone.button('See 1 skipped row').click();
   await phone.see(/Row 3: VIN must be 17 characters/);
   await phone.confirm('Close');

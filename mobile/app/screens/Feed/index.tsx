@@ -70,7 +70,7 @@ function SyncRow({ sync }: { sync: Sync }) {
     : ({ label: 'Done', tone: 'accent' } as const);
   return (
     <HistoryRow
-      title={sync.source === 'feed' ? 'Feed sync' : 'File import'}
+      title={sync.source === 'feed' ? 'Feed sync' : (sync.fileName ?? 'File import')}
       chip={sync.ok ? done : { label: 'Failed', tone: 'error' }}
       detail={sync.ok ? describeImport(sync) : undefined}
       problem={sync.problem}
