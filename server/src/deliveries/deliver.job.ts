@@ -2,12 +2,11 @@ import { type ConnectionResult, DELIVERY_ATTEMPTS } from '@lotlap/domain';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/connect.ts';
 import { deliveries, type DeliveryRow, type TargetRow, targets, vehicles } from '../db/schema/index.ts';
-import { type Job, type Payloads, Superseded } from '../jobs/queue.ts';
+import { type Job, type Payloads, requireCurrent, Superseded } from '../jobs/queue.ts';
 import { connect } from '../outbound/connection.ts';
 import type { Services } from '../services.ts';
 import { findLiveTour } from '../tours/live.ts';
 import { manifestOf } from '../tours/manifest.ts';
-import { stillWanted } from '../vehicles/records.ts';
 import { scheduleAttempts } from './announce.ts';
 import { selectDeliveries } from './deliveries.ts';
 import { dropFiles } from './drop-files.ts';
@@ -56,7 +55,7 @@ const settle = (db: Db, order: Payloads['deliver'], { ok, message }: ConnectionR
 export const deliverJob: Job<'deliver'> = {
   async run(services, order) {
     const { db } = services;
-    const { delivery, target } = await stillWanted(selectDeliveries(db).where(due(order)));
+    const { delivery, target } = await requireCurrent(selectDeliveries(db).where(due(order)));
     if (!target.enabled) return this.giveUp?.(services, order, 'The target was turned off');
     await settle(db, order, await recordResult(db, target, send(services, target, delivery)));
   },

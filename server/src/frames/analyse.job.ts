@@ -4,12 +4,12 @@ import { reviewLap } from '@lotlap/imaging/spin';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../db/connect.ts';
 import { frames, type VehicleRow, vehicles } from '../db/schema/index.ts';
-import type { Job } from '../jobs/queue.ts';
-import { type Bundle, withBundle } from '../media/bundles.ts';
+import { type Job, requireCurrent } from '../jobs/queue.ts';
+import { type Bundle, withVehicleBundle } from '../media/bundles.ts';
 import { FILES, keyOf, THUMBNAIL_PX } from '../media/files.ts';
 import { composeWhenCutOut, failProcessing } from '../spins/processing.ts';
 import { readFrames } from '../vehicles/parts.ts';
-import { stillWanted, withVehicle } from '../vehicles/records.ts';
+import { withVehicle } from '../vehicles/records.ts';
 
 const PREVIEW_PX = 1280;
 
@@ -44,27 +44,23 @@ async function recordFaults(tx: Db, vehicle: VehicleRow) {
 export const analyseFrameJob: Job<'analyse_frame'> = {
   async run(services, { photoBundle }) {
     const { db, storage, settings } = services;
-    const { frame, vehicle } = await stillWanted(findFrame(db, photoBundle));
+    const { frame, vehicle } = await requireCurrent(findFrame(db, photoBundle));
     const photo = await storage.read(keyOf(photoBundle, FILES.original));
     const analysis = frame.kind === 'exterior' ? await analyseFrame(photo, settings.MODELS_DIR) : null;
 
-    await withBundle(
-      services,
-      { dealershipId: vehicle.dealershipId, vehicleId: vehicle.id },
-      async (bundle) => {
-        await storePreviews(bundle, analysis?.preview ?? (await uprightJpeg(photo, PREVIEW_PX)).data);
-        if (analysis) await bundle.put(FILES.cutout, analysis.cutout);
-        await withVehicle(db, vehicle, async (tx, locked) => {
-          await tx
-            .update(frames)
-            .set({ analysisBundle: bundle.id, facts: analysis?.facts })
-            .where(awaiting(photoBundle));
-          if (!analysis) return;
-          await recordFaults(tx, locked);
-          await composeWhenCutOut(tx, locked);
-        });
-      },
-    );
+    await withVehicleBundle(services, vehicle, async (bundle) => {
+      await storePreviews(bundle, analysis?.preview ?? (await uprightJpeg(photo, PREVIEW_PX)).data);
+      if (analysis) await bundle.put(FILES.cutout, analysis.cutout);
+      await withVehicle(db, vehicle, async (tx, locked) => {
+        await tx
+          .update(frames)
+          .set({ analysisBundle: bundle.id, facts: analysis?.facts })
+          .where(awaiting(photoBundle));
+        if (!analysis) return;
+        await recordFaults(tx, locked);
+        await composeWhenCutOut(tx, locked);
+      });
+    });
   },
 
   async giveUp({ db }, { photoBundle }, reason) {

@@ -9,7 +9,7 @@ import {
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/connect.ts';
 import { frames, type VehicleRow } from '../db/schema/index.ts';
-import { enqueue } from '../jobs/queue.ts';
+import { enqueueFairly } from '../jobs/fairness.ts';
 import { FILES, keyOf } from '../media/files.ts';
 import type { Links } from '../media/links.ts';
 import { startPanorama } from '../panoramas/panoramas.ts';
@@ -59,12 +59,12 @@ export async function fileFrame(tx: Db, vehicle: VehicleRow, upload: FrameUpload
     height,
     photoBundle: bundle,
   });
-  await enqueue(tx, 'analyse_frame', { photoBundle: bundle });
+  await enqueueFairly(tx, vehicle.dealershipId, 'analyse_frame', { photoBundle: bundle });
 
   const complete =
     (await tx.$count(frames, framesOf(vehicle.id, kind))) === frameCountOf(kind, vehicle.angleCount);
   if (kind === 'exterior' && allows(vehicle.status, 'retaken')) await startProcessing(tx, vehicle, 'retaken');
   else await moveVehicle(tx, vehicle, kind === 'exterior' && complete ? 'lapCompleted' : 'edited');
-  if (kind === 'interior' && complete) await startPanorama(tx, vehicle.id, null);
+  if (kind === 'interior' && complete) await startPanorama(tx, vehicle, null);
   return { id, bundle };
 }

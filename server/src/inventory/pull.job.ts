@@ -1,7 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { feeds } from '../db/schema/index.ts';
-import type { Job } from '../jobs/queue.ts';
-import { stillWanted } from '../vehicles/records.ts';
+import { type Job, requireCurrent } from '../jobs/queue.ts';
 import { judgeDepartures } from './departures.ts';
 import { fetchFeed } from './download.ts';
 import { applyFeed } from './imports.ts';
@@ -17,12 +16,12 @@ export const pullFeedJob: Job<'pull_feed'> = {
     const { db } = services;
     const content = await fetchFeed(
       services,
-      await stillWanted(db.select().from(feeds).where(underWay(feedId))),
+      await requireCurrent(db.select().from(feeds).where(underWay(feedId))),
       DOWNLOAD_LIMIT_SECONDS,
     );
 
     await db.transaction(async (tx) => {
-      const feed = await stillWanted(tx.select().from(feeds).where(underWay(feedId)).for('update'));
+      const feed = await requireCurrent(tx.select().from(feeds).where(underWay(feedId)).for('update'));
       const { dealershipId } = feed;
       const { result, lot } = await applyFeed(tx, dealershipId, content, true);
       const { leaving, problem, shrunkAt } = judgeDepartures(lot, content, feed, new Date());

@@ -29,7 +29,7 @@ type Order<Name extends JobName> = {
   queue?: string;
 };
 
-/** Call it in the transaction that makes the work necessary. */
+/** Queues jobs in order of arrival. Call it in the transaction that makes the work necessary. */
 export async function enqueueAll<Name extends JobName>(
   tx: Db,
   name: Name,
@@ -45,8 +45,12 @@ export async function enqueueAll<Name extends JobName>(
       from json_to_recordset(${JSON.stringify(orders)}::json) as orders(payload json, queue text)))`);
 }
 
-export const enqueue = <Name extends JobName>(tx: Db, name: Name, payload: Payloads[Name]) =>
-  enqueueAll(tx, name, [{ payload }]);
-
 /** Thrown by a job that finds, part-way, that its result is no longer wanted. */
 export class Superseded extends Error {}
+
+/** Returns the first row of `query`. With no row the job's input has changed or is gone, so it throws `Superseded`. */
+export async function requireCurrent<Row>(query: PromiseLike<Row[]>) {
+  const [row] = await query;
+  if (!row) throw new Superseded();
+  return row;
+}

@@ -1,6 +1,6 @@
 import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import { inSeconds, one } from '../db/query.ts';
-import { bundles } from '../db/schema/index.ts';
+import { bundles, type VehicleRow } from '../db/schema/index.ts';
 import type { Stores } from '../services.ts';
 import type { Storage } from '../storage/storage.ts';
 import { keyOf } from './files.ts';
@@ -63,6 +63,13 @@ export async function withBundle<Result>(
       .catch(() => {});
   }
 }
+
+/** `withBundle` for files that belong to `vehicle`. */
+export const withVehicleBundle = <Result>(
+  stores: Stores,
+  vehicle: Pick<VehicleRow, 'id' | 'dealershipId'>,
+  fill: (bundle: Bundle) => Promise<Result>,
+) => withBundle(stores, { dealershipId: vehicle.dealershipId, vehicleId: vehicle.id }, fill);
 
 const SWEEP_BATCH = 50;
 

@@ -3,12 +3,12 @@ import { uprightJpeg } from '@lotlap/imaging/intake';
 import { stitchPanorama } from '@lotlap/imaging/panorama';
 import { and, eq, inArray } from 'drizzle-orm';
 import { frames, type PanoramaRow, panoramas, vehicles } from '../db/schema/index.ts';
-import type { Job, Payloads } from '../jobs/queue.ts';
-import { withBundle } from '../media/bundles.ts';
+import { type Job, type Payloads, requireCurrent } from '../jobs/queue.ts';
+import { withVehicleBundle } from '../media/bundles.ts';
 import { FILES, keyOf } from '../media/files.ts';
 import type { Stores } from '../services.ts';
 import { framesOf, readFrames } from '../vehicles/parts.ts';
-import { moveVehicle, stillWanted, withVehicle } from '../vehicles/records.ts';
+import { moveVehicle, withVehicle } from '../vehicles/records.ts';
 
 const PANORAMA_PX = 8192;
 const SMALL_PANORAMA_PX = 4096;
@@ -51,7 +51,7 @@ function failureOf(unplaced: number[]) {
 export const buildPanoramaJob: Job<'build_panorama'> = {
   async run(services, order) {
     const { db } = services;
-    const { panorama, vehicle } = await stillWanted(
+    const { panorama, vehicle } = await requireCurrent(
       db
         .select({ panorama: panoramas, vehicle: vehicles })
         .from(panoramas)
@@ -60,29 +60,25 @@ export const buildPanoramaJob: Job<'build_panorama'> = {
     );
     const { picture, unplaced } = await makePicture(services, panorama);
 
-    await withBundle(
-      services,
-      { dealershipId: vehicle.dealershipId, vehicleId: vehicle.id },
-      async (bundle) => {
-        let outcome: Partial<PanoramaRow> = { state: 'failed', error: failureOf(unplaced) };
-        if (picture) {
-          const { data, width, height, band } = picture;
-          await bundle.put(FILES.picture, data);
-          await bundle.put(FILES.smallPicture, (await uprightJpeg(data, SMALL_PANORAMA_PX)).data);
-          outcome = { state: 'ready', pictureBundle: bundle.id, shape: { width, height, band } };
-        }
-        await withVehicle(db, vehicle, async (tx, locked) => {
-          await stillWanted(tx.update(panoramas).set(outcome).where(unfinished(order)).returning());
-          const interior = framesOf(vehicle.id, 'interior');
-          await tx.update(frames).set({ fault: null }).where(interior);
-          await tx
-            .update(frames)
-            .set({ fault: 'unplaced' })
-            .where(and(interior, inArray(frames.index, unplaced)));
-          if (picture) await moveVehicle(tx, locked, 'edited');
-        });
-      },
-    );
+    await withVehicleBundle(services, vehicle, async (bundle) => {
+      let outcome: Partial<PanoramaRow> = { state: 'failed', error: failureOf(unplaced) };
+      if (picture) {
+        const { data, width, height, band } = picture;
+        await bundle.put(FILES.picture, data);
+        await bundle.put(FILES.smallPicture, (await uprightJpeg(data, SMALL_PANORAMA_PX)).data);
+        outcome = { state: 'ready', pictureBundle: bundle.id, shape: { width, height, band } };
+      }
+      await withVehicle(db, vehicle, async (tx, locked) => {
+        await requireCurrent(tx.update(panoramas).set(outcome).where(unfinished(order)).returning());
+        const interior = framesOf(vehicle.id, 'interior');
+        await tx.update(frames).set({ fault: null }).where(interior);
+        await tx
+          .update(frames)
+          .set({ fault: 'unplaced' })
+          .where(and(interior, inArray(frames.index, unplaced)));
+        if (picture) await moveVehicle(tx, locked, 'edited');
+      });
+    });
   },
 
   async giveUp({ db }, order, error) {

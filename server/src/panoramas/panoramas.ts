@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type Panorama, WHOLE_SPHERE } from '@lotlap/domain';
 import type { Db } from '../db/connect.ts';
 import { frames, type PanoramaRow, panoramas, type VehicleRow } from '../db/schema/index.ts';
-import { enqueue } from '../jobs/queue.ts';
+import { enqueueFairly } from '../jobs/fairness.ts';
 import { FILES, keyOf } from '../media/files.ts';
 import type { Links } from '../media/links.ts';
 import { framesOf } from '../vehicles/parts.ts';
@@ -22,18 +22,19 @@ export const presentPanorama = (
 });
 
 /** With no `importBundle`, the interior frames are stitched. */
-export async function startPanorama(tx: Db, vehicleId: string, importBundle: string | null) {
+export async function startPanorama(tx: Db, vehicle: VehicleRow, importBundle: string | null) {
+  const vehicleId = vehicle.id;
   const order = { state: 'stitching', revision: randomUUID(), error: null, importBundle } as const;
   await tx
     .insert(panoramas)
     .values({ vehicleId, ...order })
     .onConflictDoUpdate({ target: panoramas.vehicleId, set: order });
-  await enqueue(tx, 'build_panorama', { vehicleId, revision: order.revision });
+  await enqueueFairly(tx, vehicle.dealershipId, 'build_panorama', { vehicleId, revision: order.revision });
 }
 
 /** A ready-made picture takes the place of the interior frames. */
 export async function importPanorama(tx: Db, vehicle: VehicleRow, bundle: string) {
   await tx.delete(frames).where(framesOf(vehicle.id, 'interior'));
-  await startPanorama(tx, vehicle.id, bundle);
+  await startPanorama(tx, vehicle, bundle);
   await moveVehicle(tx, vehicle, 'edited');
 }

@@ -3,14 +3,13 @@ import type { RenderFormat, VideoResolution } from '@lotlap/domain';
 import { makeGif, makeVideo } from '@lotlap/imaging/video';
 import { and, eq, inArray } from 'drizzle-orm';
 import { type RenderRow, renders, type VehicleRow } from '../db/schema/index.ts';
-import { type Job, Superseded } from '../jobs/queue.ts';
-import { withBundle } from '../media/bundles.ts';
+import { type Job, requireCurrent, Superseded } from '../jobs/queue.ts';
+import { withVehicleBundle } from '../media/bundles.ts';
 import { keyOf } from '../media/files.ts';
 import { withScratchFile } from '../media/scratch.ts';
 import type { Services } from '../services.ts';
 import { framesIn } from '../spins/finished.ts';
 import { motionOf } from '../spins/motion.ts';
-import { stillWanted } from '../vehicles/records.ts';
 import { OUTPUT_TYPES } from './outputs.ts';
 import { findRender } from './renders.ts';
 import { printReport } from './report.ts';
@@ -47,9 +46,11 @@ export const renderJob: Job<'render_video' | 'render_file'> = {
   async run(services, { renderId }, timeLimit) {
     const { db } = services;
     const update = (changes: Partial<RenderRow>) =>
-      stillWanted(db.update(renders).set(changes).where(unfinished(renderId)).returning({ id: renders.id }));
+      requireCurrent(
+        db.update(renders).set(changes).where(unfinished(renderId)).returning({ id: renders.id }),
+      );
     await update({ state: 'running', progress: 0 });
-    const { render, vehicle } = await stillWanted(findRender(db, renderId));
+    const { render, vehicle } = await requireCurrent(findRender(db, renderId));
 
     // Reporting progress is also how a long export learns that its vehicle was deleted.
     const deleted = new AbortController();
@@ -69,19 +70,15 @@ export const renderJob: Job<'render_video' | 'render_file'> = {
         signal,
         onProgress: (fraction) => (progress = fraction),
       });
-      await withBundle(
-        services,
-        { dealershipId: vehicle.dealershipId, vehicleId: vehicle.id },
-        async (bundle) => {
-          await bundle.put(file, { path: outPath });
-          await update({
-            state: 'done',
-            progress: 1,
-            outputBundle: bundle.id,
-            bytes: (await stat(outPath)).size,
-          });
-        },
-      );
+      await withVehicleBundle(services, vehicle, async (bundle) => {
+        await bundle.put(file, { path: outPath });
+        await update({
+          state: 'done',
+          progress: 1,
+          outputBundle: bundle.id,
+          bytes: (await stat(outPath)).size,
+        });
+      });
     }).finally(() => clearInterval(reporting));
   },
 

@@ -5,7 +5,7 @@ import type { Db } from '../db/connect.ts';
 import { daysAgo, one } from '../db/query.ts';
 import { type RenderRow, renders, spins, type VehicleRow, vehicles } from '../db/schema/index.ts';
 import { getDealership } from '../dealerships/dealerships.ts';
-import { enqueue } from '../jobs/queue.ts';
+import { enqueueFairly } from '../jobs/fairness.ts';
 import { keyOf } from '../media/files.ts';
 import type { Links } from '../media/links.ts';
 import type { Needs } from '../services.ts';
@@ -65,7 +65,8 @@ export const startRender = (db: Db, ref: Ref, { format, resolution: asked = 'HD'
         .returning(),
       'Export',
     );
-    await enqueue(tx, format === 'mp4' ? 'render_video' : 'render_file', { renderId: render.id });
+    const jobName = format === 'mp4' ? 'render_video' : 'render_file';
+    await enqueueFairly(tx, vehicle.dealershipId, jobName, { renderId: render.id });
     return render;
   });
 

@@ -2,11 +2,12 @@ import { composeSpin } from '@lotlap/imaging/spin';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/connect.ts';
 import { spins, vehicles } from '../db/schema/index.ts';
-import { enqueue, type Job, type Payloads } from '../jobs/queue.ts';
-import { withBundle } from '../media/bundles.ts';
+import { enqueueFairly } from '../jobs/fairness.ts';
+import { type Job, type Payloads, requireCurrent } from '../jobs/queue.ts';
+import { withVehicleBundle } from '../media/bundles.ts';
 import { FILES } from '../media/files.ts';
 import { readFrames } from '../vehicles/parts.ts';
-import { moveVehicle, stillWanted, withVehicle } from '../vehicles/records.ts';
+import { moveVehicle, withVehicle } from '../vehicles/records.ts';
 import { openLap } from './lap.ts';
 import { failProcessing } from './processing.ts';
 
@@ -25,40 +26,32 @@ const findUnfinished = (db: Db, order: Order) =>
 export const composeSpinJob: Job<'compose_spin'> = {
   async run(services, order, signal) {
     const { db, storage } = services;
-    const { spin, vehicle } = await stillWanted(findUnfinished(db, order));
+    const { spin, vehicle } = await requireCurrent(findUnfinished(db, order));
     const lap = await openLap(storage, await readFrames(db, vehicle.id, 'exterior'), spin);
 
-    await withBundle(
-      services,
-      { dealershipId: vehicle.dealershipId, vehicleId: vehicle.id },
-      async (bundle) => {
-        let composed = 0;
-        const { width, height, transforms } = await composeSpin(lap, async (index, pictures) => {
-          signal.throwIfAborted();
-          const sizes = ['master', 'large', 'small', 'mask'] as const;
-          await Promise.all(sizes.map((size) => bundle.put(FILES[size](index), pictures[size])));
-          await stillWanted(
-            db
-              .update(spins)
-              .set({ composed: ++composed })
-              .where(atRevision(order))
-              .returning({ id: spins.id }),
-          );
-        });
-        await bundle.put(FILES.spinSize, Buffer.from(JSON.stringify({ width, height })));
+    await withVehicleBundle(services, vehicle, async (bundle) => {
+      let composed = 0;
+      const { width, height, transforms } = await composeSpin(lap, async (index, pictures) => {
+        signal.throwIfAborted();
+        const sizes = ['master', 'large', 'small', 'mask'] as const;
+        await Promise.all(sizes.map((size) => bundle.put(FILES[size](index), pictures[size])));
+        await requireCurrent(
+          db.update(spins).set({ composed: ++composed }).where(atRevision(order)).returning({ id: spins.id }),
+        );
+      });
+      await bundle.put(FILES.spinSize, Buffer.from(JSON.stringify({ width, height })));
 
-        await withVehicle(db, vehicle, async (tx, locked) => {
-          await stillWanted(findUnfinished(tx, order));
-          const layout = { width, height, transforms };
-          await tx
-            .update(spins)
-            .set({ picturesBundle: bundle.id, layout, motionBundle: null, composed })
-            .where(atRevision(order));
-          await moveVehicle(tx, locked, 'processed');
-          await enqueue(tx, 'measure_motion', { picturesBundle: bundle.id });
-        });
-      },
-    );
+      await withVehicle(db, vehicle, async (tx, locked) => {
+        await requireCurrent(findUnfinished(tx, order));
+        const layout = { width, height, transforms };
+        await tx
+          .update(spins)
+          .set({ picturesBundle: bundle.id, layout, motionBundle: null, composed })
+          .where(atRevision(order));
+        await moveVehicle(tx, locked, 'processed');
+        await enqueueFairly(tx, vehicle.dealershipId, 'measure_motion', { picturesBundle: bundle.id });
+      });
+    });
   },
 
   async giveUp({ db }, order, reason) {

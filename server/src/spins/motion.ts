@@ -1,11 +1,10 @@
 import { measureMotion } from '@lotlap/imaging/motion';
 import { and, eq, isNull } from 'drizzle-orm';
 import { spins, type SpinSet, type VehicleRow, vehicles } from '../db/schema/index.ts';
-import type { Job } from '../jobs/queue.ts';
-import { withBundle } from '../media/bundles.ts';
+import { type Job, requireCurrent } from '../jobs/queue.ts';
+import { withVehicleBundle } from '../media/bundles.ts';
 import { FILES, keyOf } from '../media/files.ts';
 import type { Stores } from '../services.ts';
-import { stillWanted } from '../vehicles/records.ts';
 import { framesIn, setOf } from './finished.ts';
 
 export async function storedMotion({ db, storage }: Stores, { bundle }: SpinSet) {
@@ -24,7 +23,7 @@ export async function motionOf(stores: Stores, vehicle: VehicleRow, set: SpinSet
   const { db, storage } = stores;
   const current = eq(spins.picturesBundle, set.bundle);
   const motion = await measureMotion(framesIn(storage, set));
-  await withBundle(stores, { dealershipId: vehicle.dealershipId, vehicleId: vehicle.id }, async (bundle) => {
+  await withVehicleBundle(stores, vehicle, async (bundle) => {
     await bundle.put(FILES.motion, motion);
     await db
       .update(spins)
@@ -36,7 +35,7 @@ export async function motionOf(stores: Stores, vehicle: VehicleRow, set: SpinSet
 
 export const measureMotionJob: Job<'measure_motion'> = {
   async run(services, { picturesBundle }) {
-    const { spin, vehicle } = await stillWanted(
+    const { spin, vehicle } = await requireCurrent(
       services.db
         .select({ spin: spins, vehicle: vehicles })
         .from(spins)

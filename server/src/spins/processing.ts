@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../db/connect.ts';
 import { frames, spins, type VehicleRow } from '../db/schema/index.ts';
-import { enqueue, enqueueAll } from '../jobs/queue.ts';
+import { enqueueFairly } from '../jobs/fairness.ts';
 import { framesOf, readSpin } from '../vehicles/parts.ts';
 import { moveVehicle } from '../vehicles/records.ts';
 
@@ -15,7 +15,11 @@ const awaitingCutout = (tx: Db, vehicleId: string) =>
 export async function composeWhenCutOut(tx: Db, vehicle: VehicleRow) {
   if (vehicle.status !== 'processing' || (await awaitingCutout(tx, vehicle.id)) > 0) return;
   const spin = await readSpin(tx, vehicle.id);
-  if (spin) await enqueue(tx, 'compose_spin', { vehicleId: vehicle.id, revision: spin.revision });
+  if (!spin) return;
+  await enqueueFairly(tx, vehicle.dealershipId, 'compose_spin', {
+    vehicleId: vehicle.id,
+    revision: spin.revision,
+  });
 }
 
 export async function startProcessing(tx: Db, vehicle: VehicleRow, event: 'saved' | 'retaken') {
@@ -30,11 +34,7 @@ export async function startProcessing(tx: Db, vehicle: VehicleRow, event: 'saved
     .set({ analysisFailed: false })
     .where(and(eq(frames.vehicleId, vehicle.id), eq(frames.analysisFailed, true)))
     .returning({ photoBundle: frames.photoBundle });
-  await enqueueAll(
-    tx,
-    'analyse_frame',
-    failed.map((payload) => ({ payload })),
-  );
+  for (const payload of failed) await enqueueFairly(tx, vehicle.dealershipId, 'analyse_frame', payload);
   await composeWhenCutOut(tx, vehicle);
 }
 

@@ -5,7 +5,7 @@ import type { Db } from '../db/connect.ts';
 import { daysAgo } from '../db/query.ts';
 import { publicBundles, snapshots, type TourContent, type VehicleRow } from '../db/schema/index.ts';
 import { announce } from '../deliveries/announce.ts';
-import { enqueue } from '../jobs/queue.ts';
+import { enqueueFairly } from '../jobs/fairness.ts';
 import type { Needs, Stores } from '../services.ts';
 import { type Parts, readParts } from '../vehicles/parts.ts';
 import { factsOf, moveVehicle, type Ref, withVehicle } from '../vehicles/records.ts';
@@ -27,7 +27,7 @@ async function swapSnapshot(tx: Db, vehicle: VehicleRow, content: TourContent) {
   const [previous] = await tx.delete(snapshots).where(eq(snapshots.vehicleId, vehicleId)).returning();
   const picturesAt = previous?.content.spin.bundle === content.spin.bundle ? previous.picturesAt : undefined;
   await tx.insert(snapshots).values({ vehicleId, version, facts: factsOf(vehicle), content, picturesAt });
-  if (!content.tracked) await enqueue(tx, 'track_hotspots', { vehicleId });
+  if (!content.tracked) await enqueueFairly(tx, vehicle.dealershipId, 'track_hotspots', { vehicleId });
 
   const maxWidth = zoomLevels(content.spin, content.resolution).at(-1)!.width;
   await tx

@@ -2,10 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { followPoints } from '@lotlap/imaging/motion';
 import { and, eq } from 'drizzle-orm';
 import { snapshots, type TourContent, vehicles } from '../db/schema/index.ts';
-import type { Job } from '../jobs/queue.ts';
+import { type Job, requireCurrent } from '../jobs/queue.ts';
 import type { Stores } from '../services.ts';
 import { motionOf, storedMotion } from '../spins/motion.ts';
-import { stillWanted } from '../vehicles/records.ts';
 
 /** Well inside the ten seconds that a phone waits for an answer. */
 const MOTION_WAIT_MS = 4000;
@@ -40,7 +39,7 @@ export const trackHotspotsJob: Job<'track_hotspots'> = {
   async run(services, { vehicleId }) {
     const { db } = services;
     const published = eq(snapshots.vehicleId, vehicleId);
-    const { content, vehicle } = await stillWanted(
+    const { content, vehicle } = await requireCurrent(
       db
         .select({ content: snapshots.content, vehicle: vehicles })
         .from(snapshots)

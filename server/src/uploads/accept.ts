@@ -14,7 +14,7 @@ import { addBackground } from '../backgrounds/backgrounds.ts';
 import type { Db } from '../db/connect.ts';
 import { closeups, receipts, type VehicleRow } from '../db/schema/index.ts';
 import { fileFrame } from '../frames/frames.ts';
-import { withBundle } from '../media/bundles.ts';
+import { withVehicleBundle } from '../media/bundles.ts';
 import { FILES, keyOf } from '../media/files.ts';
 import { createPicturePool } from '../media/pool.ts';
 import { importPanorama } from '../panoramas/panoramas.ts';
@@ -79,7 +79,7 @@ export async function acceptVehiclePhoto(
     return { id, bundle };
   }
 
-  return withBundle(stores, { dealershipId: vehicle.dealershipId, vehicleId: vehicle.id }, async (bundle) => {
+  return withVehicleBundle(stores, vehicle, async (bundle) => {
     await bundle.put(name, content);
     return withVehicle(stores.db, vehicle, async (tx, locked) => {
       const earlier = await findReceipt(tx);

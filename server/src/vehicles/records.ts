@@ -4,7 +4,6 @@ import type { Caller } from '../auth/access.ts';
 import type { Db } from '../db/connect.ts';
 import { one } from '../db/query.ts';
 import { type VehicleRow, vehicles } from '../db/schema/index.ts';
-import { Superseded } from '../jobs/queue.ts';
 
 /** A record's id with the dealership that asks for it. */
 export type Ref = { id: string; dealershipId: string };
@@ -27,13 +26,6 @@ type Change<Result> = (tx: Db, vehicle: VehicleRow) => Promise<Result>;
 /** Every write to a vehicle or its parts goes through here, so that they take turns. */
 export const withVehicle = <Result>(db: Db, ref: Ref, change: Change<Result>) =>
   db.transaction(async (tx) => change(tx, await one(select(tx, ref).for('update'), 'Vehicle')));
-
-/** For a job, whose work is no longer wanted when its row is gone. */
-export async function stillWanted<Row>(query: PromiseLike<Row[]>) {
-  const [row] = await query;
-  if (!row) throw new Superseded();
-  return row;
-}
 
 /** Applies an event to a locked vehicle, and to the row that is passed in. */
 export async function moveVehicle(
