@@ -302,3 +302,12 @@ test('an imported panorama replaces an existing interior only after Replace is p
   await press('Replace');
   await see('Imported 360° picture');
 });
+
+test('Publish is disabled while the interior is being stitched', async () => {
+  const { device } = await openCar('ready');
+  device.picker.choose.mockResolvedValue([photoNamed('cabin.jpg', 4000, 2000)]);
+  await press('Interior', 'tab');
+  await press('Import 360°');
+  await see(/The interior is still being stitched/);
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});

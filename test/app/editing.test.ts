@@ -217,3 +217,21 @@ test('a frame with no car is named with a Retake button before the tour is publi
   await phone.see('Right side: match the outline and press the shutter');
   expect((await stored()).live).toBe(false);
 });
+
+test('Publish lists faults that the server found after the vehicle was last fetched', async () => {
+  const { vehicle, phone, stored } = await openSample('outputs');
+  await phone.see('Tour zoom');
+  await suite.server.sql(
+    `update frames set fault = (array['blurred', 'cut_off', 'odd_outline'])[index] where vehicle_id = $1`,
+    [vehicle.id],
+  );
+  await phone.button('Publish').click();
+  await phone.button('Publish anyway').waitFor();
+
+  const sheet = phone.page.getByRole('dialog');
+  expect(await sheet.innerText()).toMatch(
+    /Frame 2 .*is blurred.*Frame 3 .*is cut off.*Frame 4 .*outline differs/s,
+  );
+  expect(await sheet.getByRole('button', { name: /^Retake/ }).count()).toBe(3);
+  expect((await stored()).live).toBe(false);
+});

@@ -112,14 +112,36 @@ export async function visitEveryScreen(server: Server, phone: Phone, visit: (nam
   await at('outputs', 'Share link');
   await press('Export tiles');
   await at('outputs-job', 'Share manifest');
+  await server.sql(
+    `update frames set fault = (array['blurred', 'cut_off', 'no_car', 'odd_outline'])[index] where vehicle_id = $1`,
+    [id],
+  );
+  await press('Publish');
+  await at('faults', 'Publish anyway');
+  await phone.confirm('Close');
+  await tab('Exterior').click();
+  await at('exterior-faults', 'The photo is blurred');
   await press('Back');
 
   await press('Settings');
   await at('settings', 'Sign out');
-  for (const title of ['Backgrounds', 'Staff', 'Inventory feed', 'Delivery targets', 'API keys']) {
+  const formsByScreen = {
+    Backgrounds: {},
+    Staff: {},
+    'Inventory feed': { 'Set up a feed': 'Sync automatically', 'Import a file': 'Choose a file' },
+    'Delivery targets': { 'Add FTP target': 'Photo names', 'Add API target': 'Signing secret' },
+    'API keys': {},
+  };
+  const toName = (label: string) => label.toLowerCase().replaceAll(' ', '-');
+  for (const [title, forms] of Object.entries(formsByScreen)) {
     await press(new RegExp(`^${title}`));
     await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'detached' });
-    await at(title.toLowerCase().replace(' ', '-'), title);
+    await at(toName(title), title);
+    for (const [label, expectedText] of Object.entries<string>(forms)) {
+      await press(new RegExp(`^${label}`));
+      await at(toName(label), expectedText);
+      await press('Back');
+    }
     await press('Back');
   }
 }

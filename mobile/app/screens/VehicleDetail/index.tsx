@@ -25,11 +25,15 @@ const Content = memo(function Content({ vehicle, navigation }: Omit<VehicleScree
       layout="fill"
       right={<IconButton icon="edit-2" label="Edit vehicle" size={20} onPress={edit} />}
     >
-      <PublishBar vehicle={vehicle} />
       <Tabs.Navigator
         backBehavior="none"
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} icons={ICONS} />}
+        tabBar={(props) => (
+          <>
+            <PublishBar vehicle={vehicle} />
+            <TabBar {...props} icons={ICONS} />
+          </>
+        )}
       >
         <Tabs.Screen name="Exterior">{() => <Exterior vehicle={vehicle} />}</Tabs.Screen>
         <Tabs.Screen name="Interior">{() => <Interior vehicle={vehicle} />}</Tabs.Screen>
