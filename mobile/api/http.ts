@@ -30,7 +30,7 @@ export const createHttpApi =
       },
       backgrounds: {
         list: () => list(PATHS.backgrounds()),
-        add: (name, file, transfer) => send(PATHS.backgrounds(), { name }, file, transfer),
+        add: (name, file) => send(PATHS.backgrounds(), { name }, file),
         remove: (id) => call('DELETE', PATHS.backgrounds(id)),
       },
       vehicles: {

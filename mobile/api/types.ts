@@ -39,7 +39,7 @@ import type {
 /** What FormData takes: a Blob in a browser, and a file's address on a phone. */
 export type FilePart = Blob | { uri: string; name: string; type: string };
 
-export type Transfer = { onProgress?: (fraction: number) => void; signal?: AbortSignal };
+export type Transfer = { signal?: AbortSignal };
 
 /**
  * Every call rejects with an `ApiError`. Every write to a vehicle is safe to repeat. Picture addresses in
@@ -61,7 +61,7 @@ export interface Api {
   };
   backgrounds: {
     list(): Promise<Background[]>;
-    add(name: string, file: FilePart, transfer?: Transfer): Promise<UploadReceipt>;
+    add(name: string, file: FilePart): Promise<UploadReceipt>;
     remove(id: string): Promise<void>;
   };
   vehicles: {

@@ -30,7 +30,8 @@ import { Staff } from './screens/Staff';
 import { Targets } from './screens/Targets';
 import { TargetForm } from './screens/Targets/TargetForm';
 import { VehicleDetail } from './screens/VehicleDetail';
-import { EditVehicle, NewVehicle } from './screens/VehicleForm';
+import { EditVehicle } from './screens/VehicleForm/EditVehicle';
+import { NewVehicle } from './screens/VehicleForm/NewVehicle';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

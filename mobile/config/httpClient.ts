@@ -48,7 +48,7 @@ export function createHttpClient(baseURL: string, listener: ApiListener) {
     url: string,
     fields: Record<string, string | number | undefined>,
     file: FilePart,
-    { onProgress, signal, replyMs = TIMEOUT_MS }: Transfer & { replyMs?: number } = {},
+    { signal, replyMs = TIMEOUT_MS }: Transfer & { replyMs?: number } = {},
   ) {
     const form = new FormData();
     for (const [name, value] of Object.entries(fields))
@@ -71,7 +71,6 @@ export function createHttpClient(baseURL: string, listener: ApiListener) {
           if (transfer.signal.aborted) return;
           clearTimeout(watchdog);
           watchdog = setTimeout(stall, progress < 1 ? TIMEOUT_MS : replyMs);
-          onProgress?.(progress);
         },
       });
       return response.data;

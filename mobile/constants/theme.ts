@@ -4,7 +4,6 @@ export const colors = {
   surface: '#F7F7F7',
   rule: '#E8E8E8',
   border: '#D0D0D0',
-  track: '#C7C7CC',
   outline: '#898989',
   ink: '#000000',
   strong: '#2A2A2A',
@@ -45,7 +44,6 @@ export const fonts = {
 export const textSizes = {
   page: 24,
   sheet: 21,
-
   header: 18,
   body: 16,
   small: 14,

@@ -5,7 +5,7 @@ import { useInventory } from '@/context/InventoryContext';
 import { useOnline, useServices } from '@/context/ServicesContext';
 import { useAccount } from '@/context/SessionContext';
 import type { LotVehicle } from '@/sync/lot';
-import { printReport } from '@/sync/report';
+import { printReport } from '@/utils/printReport';
 import { countOf, fileName } from '@/utils/text';
 import { useAction } from './useAction';
 import { isWorking } from './useRenders';

@@ -30,11 +30,11 @@ export const isWhole = (vehicle: VehicleDetail, kind: FrameKind) => !lapOf(vehic
 
 export const sourceOf = (frame: Frame): PictureSource => ({ photoKey: frame.id, url: frame.previewUrl });
 
+/** Only a panorama has a `band`. */
+export type HotspotPicture = PictureSource & Size & { band?: Band };
+
 /** The picture on which a hotspot is marked. */
-export function pictureOfPlace(
-  vehicle: VehicleDetail,
-  { frameIndex }: HotspotPlace,
-): (PictureSource & Size & { band?: Band }) | null {
+export function pictureOfPlace(vehicle: VehicleDetail, { frameIndex }: HotspotPlace): HotspotPicture | null {
   if (frameIndex !== null) {
     const frame = lapOf(vehicle, 'exterior')[frameIndex];
     return frame ? { ...sourceOf(frame), width: frame.width, height: frame.height } : null;

@@ -1,15 +1,19 @@
 import { groupByPanel, vehicleTitle } from '@lotlap/domain';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { FindingThumbnail } from '@/components/FindingThumbnail';
+import { HotspotCrop } from '@/components/HotspotCrop';
 import { Row } from '@/components/Layout';
 import { ListCard } from '@/components/ListCard';
 import { Screen } from '@/components/Screen';
 import { Helper, Section } from '@/components/Section';
 import { SeverityChip } from '@/components/SeverityChip';
+import { Thumbnail } from '@/components/Thumbnail';
 import { useDamageReport } from '@/hooks/useDamageReport';
+import { pictureOfPlace } from '@/utils/frames';
 import { joinFacts } from '@/utils/text';
 import { type VehicleScreenProps, withVehicle } from './withVehicle';
+
+const THUMBNAIL_SIZE = { width: 88, height: 66 };
 
 function Report({ vehicle, navigation }: VehicleScreenProps<'DamageReport'>) {
   const { generate, obstacle } = useDamageReport(vehicle);
@@ -39,13 +43,18 @@ function Report({ vehicle, navigation }: VehicleScreenProps<'DamageReport'>) {
       {groups.map(({ panel, items }) => (
         <Section key={panel} title={panel}>
           {items.map(({ hotspot, number }) => {
-            const { id, title, note, severity } = hotspot;
+            const { id, title, note, severity, photoKey, photoUrl } = hotspot;
+            const picture = pictureOfPlace(vehicle, hotspot);
             return (
               <ListCard
                 key={id}
                 title={`${number}. ${title}`}
                 detail={note}
-                leading={<FindingThumbnail vehicle={vehicle} hotspot={hotspot} />}
+                leading={
+                  <Thumbnail width={THUMBNAIL_SIZE.width} photoKey={photoKey} url={photoUrl}>
+                    {picture && <HotspotCrop picture={picture} point={hotspot} size={THUMBNAIL_SIZE} />}
+                  </Thumbnail>
+                }
                 onPress={() => navigation.navigate('Hotspot', { vehicleId: vehicle.id, hotspotId: id })}
               >
                 <Row>

@@ -20,10 +20,11 @@ import { CloseupField } from '@/components/Form/CloseupField';
 import { Segmented } from '@/components/Form/Segmented';
 import { Select } from '@/components/Form/Select';
 import { TextField } from '@/components/Form/TextField';
+import { HotspotCrop } from '@/components/HotspotCrop';
 import { Column } from '@/components/Layout';
-import { PlacePreview } from '@/components/PlacePreview';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { Stage } from '@/components/Stage';
 import { useConfirm } from '@/context/ConfirmContext';
 import { useInventory } from '@/context/InventoryContext';
 import type { Photo } from '@/device/types';
@@ -31,6 +32,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { LotVehicle } from '@/sync/lot';
 import { changedFields } from '@/utils/changedFields';
+import { pictureOfPlace } from '@/utils/frames';
 import { labelledOptions, optionsOf } from '@/utils/options';
 import { type VehicleScreenProps, withVehicle } from './withVehicle';
 
@@ -64,6 +66,7 @@ function Form({ vehicle, hotspotId, place, existing }: FormProps) {
   const { value: severity, onChange: setSeverity } = useController({ control, name: 'severity' }).field;
   const { value: panel, onChange: setPanel } = useController({ control, name: 'panel' }).field;
   const allowLeaving = useLeaveGuard(formState.isDirty || closeup !== undefined);
+  const picture = pictureOfPlace(vehicle, place);
 
   function leave() {
     allowLeaving();
@@ -96,7 +99,9 @@ function Form({ vehicle, hotspotId, place, existing }: FormProps) {
       footer={<Button label="Save" busy={save.busy} onPress={() => handleSubmit(save.run)()} />}
     >
       <Column gap="gutter">
-        <PlacePreview vehicle={vehicle} place={place} severity={type === 'damage' ? severity : null} />
+        {picture && (
+          <Stage aspect={3}>{(size) => <HotspotCrop picture={picture} point={place} size={size} />}</Stage>
+        )}
         <Segmented label="Type" options={TYPES} value={type} onChange={setType} />
         <TextField
           control={control}

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
@@ -21,6 +21,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const wide = useIsWide();
+  // The keyboard would cover a sheet that a form opens, such as the prompt to discard changes.
+  useEffect(() => Keyboard.dismiss(), []);
   const content = (
     <Column gap="gutter" style={[styles.content, { paddingBottom: space.block + insets.bottom }]}>
       <Row>

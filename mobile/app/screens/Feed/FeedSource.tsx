@@ -6,19 +6,14 @@ import {
   feedFieldsSchema,
   FILE_PROTOCOLS,
 } from '@lotlap/domain';
-import { Controller, FormProvider, useForm } from 'react-hook-form';
-import type { z } from 'zod';
-import { Button } from '@/components/Button';
-import { RemoteFields, type RemoteWording } from '@/components/Form/RemoteFields';
+import { Controller, useForm } from 'react-hook-form';
+import type { RemoteWording } from '@/components/Form/RemoteFields';
 import { Segmented } from '@/components/Form/Segmented';
 import { Loaded } from '@/components/Loaded';
+import { RemoteForm } from '@/components/RemoteForm';
 import { Screen } from '@/components/Screen';
-import { useConfirm } from '@/context/ConfirmContext';
-import { useOnline, useServices } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/context/ServicesContext';
 import { useFeed } from '@/hooks/useFeed';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { showUnderField } from '@/utils/fieldErrors';
 import { remoteFormSchema, remoteValues } from '@/utils/remoteForm';
 import type { ScreenProps } from '../../routes';
 import { SCHEDULE_LABELS } from './schedule';
@@ -41,8 +36,6 @@ const schema = remoteFormSchema.extend({ everyHours: feedFieldsSchema.shape.ever
 function Form({ navigation, feed }: ScreenProps<'FeedSource'> & { feed: Feed | null }) {
   const { api } = useServices();
   const { refetch } = useFeed();
-  const confirm = useConfirm();
-  const online = useOnline();
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
@@ -50,40 +43,25 @@ function Form({ navigation, feed }: ScreenProps<'FeedSource'> & { feed: Feed | n
       everyHours: feed?.everyHours ?? DEFAULT_FEED_INTERVAL_HOURS,
     },
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
-  async function leave() {
-    await refetch();
-    allowLeaving();
-    navigation.popTo('Feed');
-  }
-
-  const saving = useAction((fields: z.output<typeof schema>) =>
-    api.inventory.saveFeed(fields).then(leave, (error) => showUnderField(form, error)),
-  );
-  const removing = useAction(() => api.inventory.removeFeed().then(leave));
-  const askToRemove = () =>
-    confirm({
-      title: `Remove the feed from ${feed?.host}?`,
+  const deletion = feed && {
+    label: 'Remove feed',
+    question: {
+      title: `Remove the feed from ${feed.host}?`,
       message: 'Its cars and their tours stay as they are, and are no longer updated.',
       action: 'Remove',
-      onConfirm: removing.run,
-    });
+    },
+    onDelete: () => api.inventory.removeFeed().then(() => refetch()),
+  };
 
   return (
-    <Screen
+    <RemoteForm
       title={TITLE}
-      footer={
-        <Button
-          label="Save"
-          disabled={!online}
-          busy={saving.busy}
-          onPress={() => form.handleSubmit(saving.run)()}
-        />
-      }
+      wording={WORDING}
+      form={form}
+      deletion={deletion}
+      onSave={(fields) => api.inventory.saveFeed(fields).then(() => refetch())}
+      onDone={() => navigation.popTo('Feed')}
     >
-      <FormProvider {...form}>
-        <RemoteFields wording={WORDING} saved={Boolean(feed)} />
-      </FormProvider>
       <Controller
         control={form.control}
         name="everyHours"
@@ -91,17 +69,7 @@ function Form({ navigation, feed }: ScreenProps<'FeedSource'> & { feed: Feed | n
           <Segmented label="How often" options={SCHEDULES} value={field.value} onChange={field.onChange} />
         )}
       />
-      {feed && (
-        <Button
-          label="Remove feed"
-          variant="destructiveLink"
-          icon="trash-2"
-          disabled={!online}
-          busy={removing.busy}
-          onPress={askToRemove}
-        />
-      )}
-    </Screen>
+    </RemoteForm>
   );
 }
 

@@ -6,22 +6,16 @@ import {
   newTargetSchema,
   WEB_PROTOCOLS,
 } from '@lotlap/domain';
-import { FormProvider, useForm } from 'react-hook-form';
-import type { z } from 'zod';
-import { Button } from '@/components/Button';
+import { useForm } from 'react-hook-form';
 import { EmptyState } from '@/components/EmptyState';
-import { RemoteFields, type RemoteWording } from '@/components/Form/RemoteFields';
+import type { RemoteWording } from '@/components/Form/RemoteFields';
 import { TextField } from '@/components/Form/TextField';
 import { Group } from '@/components/Group';
 import { Loaded } from '@/components/Loaded';
+import { RemoteForm } from '@/components/RemoteForm';
 import { Screen } from '@/components/Screen';
 import { Helper } from '@/components/Section';
-import { useConfirm } from '@/context/ConfirmContext';
-import { useOnline } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/useAction';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTargets } from '@/hooks/useTargets';
-import { showUnderField } from '@/utils/fieldErrors';
 import { remoteFormSchema, remoteValues } from '@/utils/remoteForm';
 import type { ScreenProps } from '../../routes';
 
@@ -54,8 +48,6 @@ const schema = remoteFormSchema.extend({ photoName: newTargetSchema.shape.photoN
 function Form({ route, navigation, target }: ScreenProps<'Target'> & { target?: DeliveryTarget }) {
   const { kind } = route.params;
   const targets = useTargets();
-  const confirm = useConfirm();
-  const online = useOnline();
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
@@ -63,40 +55,26 @@ function Form({ route, navigation, target }: ScreenProps<'Target'> & { target?: 
       photoName: target?.photoName ?? DEFAULT_PHOTO_NAME,
     },
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
-  function leave() {
-    allowLeaving();
-    navigation.popTo('Targets');
-  }
-
-  const saving = useAction((fields: z.output<typeof schema>) =>
-    targets.save(target?.id, { ...fields, kind }).then(leave, (error) => showUnderField(form, error)),
-  );
-  const removing = useAction((doomed: DeliveryTarget) => targets.remove(doomed).then(leave));
-  const askToDelete = (doomed: DeliveryTarget) =>
-    confirm({
-      title: `Delete ${doomed.host}?`,
+  const deletion = target && {
+    label: 'Delete target',
+    question: {
+      title: `Delete ${target.host}?`,
       message:
         'Tours stop going there, and its delivery history is deleted. Files already sent stay on that server.',
       action: 'Delete',
-      onConfirm: () => removing.run(doomed),
-    });
+    },
+    onDelete: () => targets.remove(target),
+  };
 
   return (
-    <Screen
+    <RemoteForm
       title={TITLES[kind]}
-      footer={
-        <Button
-          label="Save"
-          disabled={!online}
-          busy={saving.busy}
-          onPress={() => form.handleSubmit(saving.run)()}
-        />
-      }
+      wording={WORDING[kind]}
+      form={form}
+      deletion={deletion}
+      onSave={(fields) => targets.save(target?.id, { ...fields, kind })}
+      onDone={() => navigation.popTo('Targets')}
     >
-      <FormProvider {...form}>
-        <RemoteFields wording={WORDING[kind]} saved={Boolean(target)} />
-      </FormProvider>
       {kind === 'ftp' && (
         <Group title="Photo names">
           <Helper>Each car gets eight JPEG stills. Name them as the receiving system expects.</Helper>
@@ -110,17 +88,7 @@ function Form({ route, navigation, target }: ScreenProps<'Target'> & { target?: 
           />
         </Group>
       )}
-      {target && (
-        <Button
-          label="Delete target"
-          variant="destructiveLink"
-          icon="trash-2"
-          disabled={!online}
-          busy={removing.busy}
-          onPress={() => askToDelete(target)}
-        />
-      )}
-    </Screen>
+    </RemoteForm>
   );
 }
 

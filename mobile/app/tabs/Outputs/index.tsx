@@ -8,8 +8,9 @@ import { useOnline } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/useAction';
 import { TabPage, type TabProps } from '../TabPage';
 import { Deliveries } from './Deliveries';
-import { Exports, TourZoom } from './Exports';
+import { Exports } from './Exports';
 import { Embeds, ShareLink } from './Sharing';
+import { TourZoom } from './TourZoom';
 
 function UnpublishButton({ vehicle }: TabProps) {
   const { lot } = useInventory();

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
@@ -12,23 +12,19 @@ type SelectProps<Value> = {
   label: string;
   options: Option<Value>[];
   value: Value;
-  helper?: string;
   onChange: (value: Value) => void;
 };
 
-export function Select<Value>({ label, options, value, helper, onChange }: SelectProps<Value>) {
+export function Select<Value>({ label, options, value, onChange }: SelectProps<Value>) {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? 'Choose';
   return (
-    <FieldFrame focused={open} helper={helper}>
+    <FieldFrame focused={open}>
       <Touchable
         aria-label={`${label}: ${shown}`}
         style={[styles.row, styles.field]}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
+        onPress={() => setOpen(true)}
       >
         <View style={styles.text}>
           <AppText size="caption" tone="muted">

@@ -1,8 +1,8 @@
 import { damageReportHtml, type Finding } from '@lotlap/domain';
 import type { Printer } from '@/device/types';
-import { pictureOfPlace, type PictureSource } from '@/utils/frames';
-import type { LotVehicle } from './lot';
-import type { PhotoLibrary } from './photoLibrary';
+import type { LotVehicle } from '@/sync/lot';
+import type { PhotoLibrary } from '@/sync/photoLibrary';
+import { pictureOfPlace, type PictureSource } from './frames';
 
 /** Prints on the device, so it works offline. `lacking` counts the findings with a picture that it could not get. */
 export async function printReport(

@@ -1,11 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  MILEAGE_UNITS,
-  Refusal,
-  type VehicleFields,
-  vehicleFieldsSchema,
-  vehicleTitle,
-} from '@lotlap/domain';
+import { MILEAGE_UNITS, Refusal, type VehicleFields, vehicleFieldsSchema } from '@lotlap/domain';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -16,19 +10,12 @@ import { TextField } from '@/components/Form/TextField';
 import { Cells, Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { toast } from '@/components/Toaster';
-import { useConfirm } from '@/context/ConfirmContext';
-import { useInventory } from '@/context/InventoryContext';
 import { usePreferences } from '@/context/PreferencesContext';
-import { useAccount } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSameVin } from '@/hooks/useSameVin';
 import type { LotVehicle } from '@/sync/lot';
-import { changedFields } from '@/utils/changedFields';
 import { optionsOf } from '@/utils/options';
-import type { ScreenProps } from '../routes';
-import { type VehicleScreenProps, withVehicle } from './withVehicle';
 
 const ORDER = ['vin', 'stockNo', 'year', 'make', 'model', 'trim', 'color', 'mileage'] as const;
 type TypedField = (typeof ORDER)[number];
@@ -42,7 +29,7 @@ type VehicleFormProps = {
   children?: ReactNode;
 };
 
-function VehicleForm({ title, vehicle, save, onSaved, children }: VehicleFormProps) {
+export function VehicleForm({ title, vehicle, save, onSaved, children }: VehicleFormProps) {
   const { mileageUnit, remember } = usePreferences();
   const typed = Object.fromEntries(ORDER.map((name) => [name, String(vehicle?.[name] ?? '')]));
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
@@ -129,52 +116,5 @@ function VehicleForm({ title, vehicle, save, onSaved, children }: VehicleFormPro
     </Screen>
   );
 }
-
-export function NewVehicle({ navigation }: ScreenProps<'NewVehicle'>) {
-  const { edits } = useInventory();
-  const { defaultAngles } = useAccount().dealership;
-  return (
-    <VehicleForm
-      title="New vehicle"
-      save={(fields) => edits.addVehicle(fields, defaultAngles)}
-      onSaved={(vehicleId) => navigation.replace('Vehicle', { vehicleId, screen: 'Exterior' })}
-    />
-  );
-}
-
-function Editing({ vehicle, navigation }: VehicleScreenProps<'EditVehicle'>) {
-  const { edits } = useInventory();
-  const confirm = useConfirm();
-  const [opened] = useState(vehicle);
-  const remove = useAction(async () => {
-    await edits.deleteVehicle(vehicle.id);
-    navigation.popToTop();
-    toast.success('Vehicle deleted');
-  });
-  const ask = () =>
-    confirm({
-      title: `Delete the ${vehicleTitle(vehicle)}?`,
-      message: `Stock ${vehicle.stockNo} and all its photos, hotspots and exports go for good. Its share link stops working.`,
-      action: 'Delete',
-      onConfirm: remove.run,
-    });
-  async function save(fields: VehicleFields) {
-    await edits.editVehicle(vehicle.id, changedFields(opened, fields));
-    return vehicle.id;
-  }
-  return (
-    <VehicleForm title="Edit vehicle" vehicle={opened} save={save} onSaved={() => navigation.goBack()}>
-      <Button
-        label="Delete vehicle"
-        variant="destructiveLink"
-        icon="trash-2"
-        busy={remove.busy}
-        onPress={ask}
-      />
-    </VehicleForm>
-  );
-}
-
-export const EditVehicle = withVehicle(Editing);
 
 const styles = StyleSheet.create({ unit: { paddingTop: 5 } });
