@@ -32,7 +32,7 @@ function circles(_, { x, y, z }) {
 }
 
 beforeAll(async () => {
-  const { api, addSampleVehicle } = await server.addDealer();
+  const { api, call, addSampleVehicle } = await server.addDealer();
   const { id } = await addSampleVehicle('ready');
   for (let index = 0; index < 12; index++) {
     const angles = { pitchDeg: 0, rollDeg: 0 };
@@ -64,7 +64,7 @@ beforeAll(async () => {
     yawDeg: 135,
     pitchDeg: -10,
   });
-  ({ tourUrl } = await api.vehicles.publish(id));
+  ({ tourUrl } = (await call('POST', `/vehicles/${id}/publish`)).body);
 });
 
 async function enter(scope) {
@@ -142,4 +142,10 @@ test('an interior that fails to load says so, and the list then opens it at a ho
   await page.getByRole('listitem').getByText('Worn bolster').click();
   await page.getByRole('dialog', { name: 'Worn bolster' }).waitFor();
   await eventually(() => headingIn(page)).toBe(135);
+});
+
+test('the interior opens as a flat strip when the WebGL renderer fails to download', async () => {
+  const page = await visit(tourUrl, FRAME, (page) => page.route(/sphere/, (route) => route.abort()));
+  const marker = await enter(page);
+  await eventually(async () => (await circleAt(page, await middleOf(marker))).stretch).toBeLessThan(0.05);
 });

@@ -138,25 +138,45 @@ test('the car turns before all of its frames have come, and a frame that fails i
   ).toBe(70);
 });
 
-test('the car turns once by itself and glides after a flick, unless motion is reduced', async () => {
-  async function headingsSeen(reducedMotion, count) {
-    const page = await visit(tourUrl, { ...PHONE, reducedMotion }, (page) =>
-      page.addInitScript(
-        `window.seen = new Set(); new MutationObserver(([{ target }]) => seen.add(target.ariaValueNow)).observe(document, { subtree: true, attributeFilter: ['aria-valuenow'] })`,
-      ),
-    );
-    await untilLoaded(page);
-    await eventually(() => page.evaluate('seen.size')).toBeGreaterThanOrEqual(count);
-    await page.getByText('Drag to turn').waitFor({ state: 'hidden' });
-    expect(await headingIn(page)).toBe(320);
-    const turned = await page.evaluate('seen.size > 1');
-    await touch(page, (share) => [{ x: 40 + 85 * share, y: 200 }]);
-    return { page, turned };
+test.each([
+  ['turns once by itself', 'no-preference', 36],
+  ['does not turn by itself when motion is reduced', 'reduce', 1],
+])('the car %s', async (_, reducedMotion, expectedHeadingCount) => {
+  // The paused clock delivers every animation frame, however slow the machine is.
+  const page = await visit(tourUrl, { ...PHONE, reducedMotion }, (page) =>
+    page.clock.pauseAt(Date.now() + 3_600_000),
+  );
+  await untilLoaded(page);
+
+  const headings = [];
+  for (let elapsedMs = 0; elapsedMs < 4000; elapsedMs += 48) {
+    await page.clock.runFor(48);
+    headings.push(await headingIn(page));
   }
-  const [lively, calm] = await Promise.all([headingsSeen('no-preference', 3), headingsSeen('reduce', 1)]);
-  expect([lively.turned, calm.turned]).toEqual([true, false]);
-  await eventually(async () => (await headingIn(lively.page)) % 320).toBeGreaterThan(100);
-  expect(await headingIn(calm.page)).toBe(20);
+  expect(new Set(headings).size).toBe(expectedHeadingCount);
+  expect(headings.at(-1)).toBe(320);
+});
+
+/** Opens the tour and flicks the car through 60°, from 320° to 20°, after its first turn has ended. */
+async function flickCar(reducedMotion) {
+  const page = await visit(tourUrl, { ...PHONE, reducedMotion });
+  await untilLoaded(page);
+  await page.locator('.hint.shown').waitFor({ state: 'detached' });
+  await eventually(() => headingIn(page)).toBe(320);
+  await touch(page, (share) => [{ x: 40 + 85 * share, y: 200 }]);
+  return page;
+}
+
+test('the car glides after a flick', async () => {
+  const page = await flickCar('no-preference');
+  await eventually(async () => (await headingIn(page)) % 320).toBeGreaterThan(100);
+});
+
+test('the car stops with the finger when motion is reduced', async () => {
+  const page = await flickCar('reduce');
+  // The large picture is fetched only once the car is at rest.
+  await eventually(() => page.requested.findLast((url) => url.includes('large-'))).toContain('large-2.jpg');
+  expect(await headingIn(page)).toBe(20);
 });
 
 test('zooming fetches only the tiles in sight, and nothing comes from another host', async () => {

@@ -99,18 +99,26 @@ class InteriorView implements View {
   }
 }
 
+async function loadProjectionFactory() {
+  if (!element('canvas', {}).getContext('webgl2')) return createStrip;
+  try {
+    return (await import('./sphere.ts')).createSphere;
+  } catch {
+    // A browser may cache a failed `import()` until the page is reloaded, so trying again cannot be relied on.
+    return createStrip;
+  }
+}
+
 /** Fetches the panorama and the code that draws it. Neither is loaded before this. */
 export async function openInterior(
   parent: HTMLElement,
   panorama: Panorama,
   onChange: () => void,
 ): Promise<View> {
-  const create = element('canvas', {}).getContext('webgl2')
-    ? (await import('./sphere.ts')).createSphere
-    : createStrip;
+  const createProjection = await loadProjectionFactory();
   const container = parent.appendChild(element('div', { class: 'view' }));
   try {
-    const projection = create(container);
+    const projection = createProjection(container);
     await projection.load(panorama.smallUrl);
     return new InteriorView(container, panorama, projection, onChange);
   } catch (error) {
