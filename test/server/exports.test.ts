@@ -1,6 +1,6 @@
 import { until, untilProcessed } from '@lotlap/dev/client';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { findTool } from '../support/needs.ts';
 import { keysIn, watchWrites } from '../support/storage.ts';
 import { useServer } from '../support/use-server.ts';
@@ -56,21 +56,46 @@ test('acceptance check 8: 16K tiles have four levels, and the last tile and the 
   });
 });
 
-test('a flood of tile requests is queued behind no JSON call, and writes nothing', async () => {
-  const job = await untilEnded(await api.renders.start(vehicle.id, { format: 'tiles', resolution: '16K' }));
-  const { tileUrl } = (await call('GET', `/renders/${job.id}/file`)).body.spin.levels[3];
-  const stored = await keysIn(server.services.storage);
-
-  let answered = 0;
-  const flood = Array.from({ length: 100 }, (_, at) =>
-    server.call('GET', fill(tileUrl, { frame: at % 30, column: at % 16, row: 1 })).finally(() => answered++),
+/** Requests one tile from each of the first `count` frames, and returns the status codes. */
+async function requestTiles(tileUrl, count) {
+  const replies = await Promise.all(
+    Array.from({ length: count }, (_, frame) =>
+      server.call('GET', fill(tileUrl, { frame, column: 1, row: 1 })),
+    ),
   );
-  await Promise.race(flood);
-  await api.vehicles.list({});
-  expect(answered).toBeLessThan(80);
+  return replies.map(({ status }) => status);
+}
 
-  expect(new Set((await Promise.all(flood)).map(({ status }) => status))).toEqual(new Set([200]));
-  expect(await keysIn(server.services.storage)).toEqual(stored);
+async function getWidestTileUrl(vehicleId) {
+  const job = await untilEnded(await api.renders.start(vehicleId, { format: 'tiles', resolution: '16K' }));
+  return (await call('GET', `/renders/${job.id}/file`)).body.spin.levels[3].tileUrl;
+}
+
+test('cutting tiles writes nothing to storage', async () => {
+  const tileUrl = await getWidestTileUrl(vehicle.id);
+  const storedKeys = await keysIn(server.services.storage);
+
+  expect(await requestTiles(tileUrl, 10)).toEqual(Array(10).fill(200));
+  expect(await keysIn(server.services.storage)).toEqual(storedKeys);
+});
+
+test('a JSON call is answered while more tile requests wait than there are database connections', async () => {
+  const tileUrl = await getWidestTileUrl((await addSampleVehicle()).id);
+  const { storage } = server.services;
+  const { read } = storage;
+  let resumeReads;
+  const readsResumed = new Promise((resolve) => (resumeReads = resolve));
+  const pausedRead = vi
+    .spyOn(storage, 'read')
+    .mockImplementation((key) => readsResumed.then(() => read(key)));
+  onTestFinished(() => pausedRead.mockRestore());
+
+  const tileStatuses = requestTiles(tileUrl, 30);
+  await until(() => pausedRead.mock.calls.length > 0);
+  const reply = await call('GET', '/vehicles').finally(resumeReads);
+
+  expect(reply.status).toBe(200);
+  expect(await tileStatuses).toEqual(Array(30).fill(200));
 });
 
 test('without ffmpeg only the video fails, with that cause, and the status stays', async () => {

@@ -1,9 +1,11 @@
 import { openAsBlob } from 'node:fs';
+import { join } from 'node:path';
 import { until, untilProcessed } from '@lotlap/dev/client';
 import { sampleLap } from '@lotlap/dev/sample/index';
 import sharp from 'sharp';
 import { afterEach, expect, test } from 'vitest';
 import { anyPhoto, exterior } from '../support/photos.ts';
+import { ROOT } from '../support/prepared.ts';
 import { orphanFiles, watchWrites } from '../support/storage.ts';
 import { useServer } from '../support/use-server.ts';
 
@@ -125,6 +127,18 @@ test.each([
   await until(async () => (await server.sql('select from bundles where vehicle_id = $1', [id])).length === 0);
   await untilNoOrphans();
   expect((await download(tourUrl)).toString()).toContain('Tour unavailable');
+});
+
+test('an acknowledged HEIC photo is one that the worker can decode', async () => {
+  const { id } = await addVehicle();
+  const heic = await openAsBlob(join(ROOT, 'imaging/src/intake/quarters-p3.heic'));
+  await api.vehicles.upload(id, { kind: 'interior', index: 0, headingDeg: 0 }, heic);
+
+  const frame = await until(async () =>
+    (await api.vehicles.get(id)).frames.find(({ previewUrl }) => previewUrl),
+  );
+  const { format, width, height } = await sharp(await download(frame.previewUrl)).metadata();
+  expect({ format, width, height }).toEqual({ format: 'jpeg', width: frame.width, height: frame.height });
 });
 
 test('a ready-made 2:1 picture becomes the panorama in place of the frames', async () => {

@@ -7,7 +7,7 @@ import { anyPhoto } from '../support/photos.ts';
 import { useServer } from '../support/use-server.ts';
 
 const server = await useServer();
-const { api, addSampleVehicle, dealershipId } = await server.addDealer();
+const { api, call, addSampleVehicle, dealershipId } = await server.addDealer();
 
 const get = (url) => server.call('GET', url);
 const manifestAt = async (tourUrl) => manifestSchema.parse((await get(`${tourUrl}/manifest.json`)).body);
@@ -53,7 +53,7 @@ test('a hotspot is mapped onto the finished picture, and follows the car only on
     panel: 'rear_bumper',
     photoKey: remoteKey,
   });
-  await api.vehicles.publish(id);
+  await call('POST', `/vehicles/${id}/publish`);
 
   const [hotspot] = (await manifestAt(tourUrl)).hotspots;
   expect(hotspot).toMatchObject({
@@ -91,6 +91,11 @@ test("a tour zooms no further than the vehicle's resolution", async () => {
   for (const end of ['8192/0/0-0.jpg', '4000/0/0-0.jpg', '4096/0/4-0.jpg', '4096/36/0-0.jpg', '4096/0.jpg']) {
     expect((await get(tile.replace('4096/0/0-0.jpg', end))).status, end).toBe(404);
   }
+});
+
+test('a tour does not serve the full-resolution masters, which would bypass its zoom limit', async () => {
+  const { spin } = await manifestAt((await addSampleVehicle('published')).tourUrl);
+  expect((await get(spin.frames[0].url.replace('large-0', 'master-0'))).status).toBe(404);
 });
 
 test("a dealer's site finds a tour by VIN or stock number, and oEmbed describes it", async () => {

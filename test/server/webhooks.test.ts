@@ -83,6 +83,22 @@ test('an older version never arrives after a newer one', async () => {
   expect(later).toEqual([oldest + 2]);
 });
 
+test('a vehicle deleted in the middle of its delivery is announced as deleted, and not published again', async () => {
+  const { id } = await addSampleVehicle();
+  let firstResponse;
+  const receiver = await addReceiver((response) => {
+    if (firstResponse) response.end();
+    else firstResponse = response;
+  });
+  await api.vehicles.publish(id);
+  await until(() => firstResponse);
+  await api.vehicles.remove(id);
+  firstResponse.writeHead(503).end();
+  await untilDelivered(server);
+
+  expect(receiver.events().map(({ type }) => type)).toEqual(['tour.published', 'tour.deleted']);
+});
+
 test('a failure takes exactly three attempts, hides an echoed secret, and cannot be retried once replaced', async () => {
   const receiver = await addReceiver((response) => response.writeHead(401).end(`Unknown key ${SECRET}\0`));
   await api.vehicles.publish(car.id);

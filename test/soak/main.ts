@@ -8,10 +8,10 @@ import { headingOf } from '@lotlap/domain';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { openCluster } from '../support/cluster.ts';
+import { paintModels } from '../support/paint-models.ts';
 import { newCar } from '../support/seed.ts';
 import { keysIn } from '../support/storage.ts';
 import { startChaos } from './chaos.ts';
-import { paintModels } from './paint-models.ts';
 
 /* Takes cars through their whole life while processes are killed and connections cut. */
 

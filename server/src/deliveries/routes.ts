@@ -9,8 +9,9 @@ import {
 import { answers, type App, byId, creates, MEMBER, NO_CONTENT, OWNER } from '../http/routing.ts';
 import type { Services } from '../services.ts';
 import { refOf } from '../vehicles/records.ts';
+import { testTarget } from './check-connection.ts';
 import { listDeliveries, retryDelivery } from './deliveries.ts';
-import { addTarget, listTargets, removeTarget, testTarget, updateTarget } from './targets.ts';
+import { addTarget, listTargets, removeTarget, updateTarget } from './targets.ts';
 
 export function deliveryRoutes(app: App, services: Services) {
   const { db } = services;

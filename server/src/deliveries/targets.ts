@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   type ConnectionResult,
   DEFAULT_PHOTO_NAME,
@@ -13,16 +12,13 @@ import type { Db } from '../db/connect.ts';
 import { one } from '../db/query.ts';
 import { type TargetRow, targets } from '../db/schema/index.ts';
 import type { Keyring } from '../keyring.ts';
-import { connect, type Connection, type OutboundServices, RemoteFailure } from '../outbound/connection.ts';
-import { openFiles } from '../outbound/open-files.ts';
+import { RemoteFailure } from '../outbound/connection.ts';
 import { blankRemote, changeRemote, type StoredRemote } from '../outbound/remote.ts';
 import type { Needs } from '../services.ts';
 import type { Ref } from '../vehicles/records.ts';
-import { postWebhook, signerOf } from './webhook.ts';
+import { signerOf } from './webhook.ts';
 
 const MAX_TARGETS = 10;
-const TEST_LIMIT_SECONDS = 8;
-const TEST_FILE = 'lotlap-test.part';
 
 const mine = ({ id, dealershipId }: Ref) => and(eq(targets.id, id), eq(targets.dealershipId, dealershipId));
 
@@ -41,6 +37,8 @@ function remoteOf(keyring: Keyring, kind: TargetRow['kind'], current: StoredRemo
   if (kind === 'api' && changes.secret !== undefined) signerOf(changes.secret);
   return changeRemote(keyring, current, changes);
 }
+
+export const getTarget = (db: Db, ref: Ref) => one(db.select().from(targets).where(mine(ref)), 'Target');
 
 export const listTargets = async (db: Db, dealershipId: string) =>
   (
@@ -97,24 +95,4 @@ export async function recordResult(
     .set({ lastOk: result.ok, lastResult: result.message })
     .where(eq(targets.id, target.id));
   return result;
-}
-
-async function tryWriting(connection: Connection) {
-  const server = await openFiles(connection);
-  await server.enter(connection.path);
-  await server.write(TEST_FILE, Buffer.from('Lotlap can write here.\n'));
-  await server.remove(TEST_FILE);
-  return `${server.welcome} — the folder accepts files`;
-}
-
-const ping = (connection: Connection) =>
-  postWebhook(connection, randomUUID(), { type: 'ping', timestamp: new Date(), data: {} });
-
-export async function testTarget(services: OutboundServices, ref: Ref) {
-  const target = await one(services.db.select().from(targets).where(mine(ref)), 'Target');
-  return recordResult(
-    services.db,
-    target,
-    connect(services, targets, target, TEST_LIMIT_SECONDS, target.kind === 'ftp' ? tryWriting : ping),
-  );
 }

@@ -52,10 +52,13 @@ export const analyseFrameJob: Job<'analyse_frame'> = {
       await storePreviews(bundle, analysis?.preview ?? (await uprightJpeg(photo, PREVIEW_PX)).data);
       if (analysis) await bundle.put(FILES.cutout, analysis.cutout);
       await withVehicle(db, vehicle, async (tx, locked) => {
-        await tx
-          .update(frames)
-          .set({ analysisBundle: bundle.id, facts: analysis?.facts })
-          .where(awaiting(photoBundle));
+        await requireCurrent(
+          tx
+            .update(frames)
+            .set({ analysisBundle: bundle.id, facts: analysis?.facts })
+            .where(awaiting(photoBundle))
+            .returning({ id: frames.id }),
+        );
         if (!analysis) return;
         await recordFaults(tx, locked);
         await composeWhenCutOut(tx, locked);

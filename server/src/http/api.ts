@@ -16,12 +16,15 @@ import { dealershipRoutes } from '../dealerships/routes.ts';
 import { deliveryRoutes } from '../deliveries/routes.ts';
 import { hotspotRoutes } from '../hotspots/routes.ts';
 import { inventoryRoutes } from '../inventory/routes.ts';
+import { startSchedule } from '../jobs/schedule.ts';
 import { createMediaReader } from '../media/reader.ts';
 import { mediaRoutes } from '../media/routes.ts';
+import { pruneScratch } from '../media/scratch.ts';
 import { renderRoutes } from '../renders/routes.ts';
 import type { Services } from '../services.ts';
 import { spinRoutes } from '../spins/routes.ts';
 import { staffRoutes } from '../staff/routes.ts';
+import { oembedRoutes } from '../tours/oembed.routes.ts';
 import { publishingRoutes } from '../tours/publishing.routes.ts';
 import { tourRoutes } from '../tours/routes.ts';
 import { uploadRoutes } from '../uploads/routes.ts';
@@ -44,6 +47,7 @@ const FEATURES = [
   mediaRoutes,
   publishingRoutes,
   tourRoutes,
+  oembedRoutes,
   renderRoutes,
   deliveryRoutes,
   inventoryRoutes,
@@ -125,12 +129,15 @@ export async function startApi(services: Services) {
           : `Cannot listen at ${host}:${port}: ${error.message}`;
       throw new Refusal('unavailable', `${cause}. Check PORT and HOST.`);
     });
+  // Scratch files are local to a machine, and this one may run no worker.
+  const scratchCleanup = startSchedule(services, { intervalSeconds: 3600, tasks: [pruneScratch] });
+
   return {
     /** Takes no more requests, and waits for those under way. */
     async stop() {
       // A kept-alive connection that was busy when closing began would otherwise stay open.
       const closing = setInterval(() => app.server.closeIdleConnections(), 100);
-      await app.close();
+      await Promise.all([app.close(), scratchCleanup.stop()]);
       clearInterval(closing);
     },
   };

@@ -1,11 +1,9 @@
 import { type Problem, PROBLEM_STATUS, Refusal } from '@lotlap/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { describeError } from '../log.ts';
-import { MissingFile } from '../storage/storage.ts';
+import { isDiskFull, MissingFile } from '../storage/storage.ts';
 
 export const MAX_JSON_BYTES = 64 * 1024;
-
-export const isDiskFull = (error: unknown) => (error as NodeJS.ErrnoException)?.code === 'ENOSPC';
 
 const LOST_CONNECTION = /ECONNREFUSED|ECONNRESET|EPIPE|connection|database system is|fetch failed/i;
 

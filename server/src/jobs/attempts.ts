@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { Refusal } from '@lotlap/domain';
-import { isDiskFull } from '../http/errors.ts';
 import { describeError } from '../log.ts';
 import type { Services } from '../services.ts';
+import { isDiskFull } from '../storage/storage.ts';
 import { type Job, type JobName, type Payloads, Superseded } from './queue.ts';
 
 const MAX_FAILURES = 3;

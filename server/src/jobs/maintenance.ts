@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { pruneSignIns } from '../auth/prune.ts';
 import { pruneDeliveries } from '../deliveries/deliveries.ts';
 import { pruneCloseups } from '../hotspots/closeups.ts';
@@ -7,14 +6,12 @@ import { pruneSyncs } from '../inventory/syncs.ts';
 import { sweepBundles } from '../media/bundles.ts';
 import { pruneScratch } from '../media/scratch.ts';
 import { pruneRenders } from '../renders/renders.ts';
-import type { Services } from '../services.ts';
 import { prunePublicBundles } from '../tours/publishing.ts';
 import { freeAbandonedJobs } from './presence.ts';
+import type { Schedule } from './schedule.ts';
 
-/** The `tasks` of one schedule run in sequence, so a slow task delays only that schedule. */
-type Schedule = { intervalSeconds: number; tasks: ((services: Services) => Promise<unknown>)[] };
-
-const SCHEDULES: Schedule[] = [
+/** Every worker runs all of these, so each task must be safe to run concurrently. */
+export const MAINTENANCE_SCHEDULES: Schedule[] = [
   { intervalSeconds: 2, tasks: [freeAbandonedJobs] },
   { intervalSeconds: 2, tasks: [sweepBundles, startDueFeeds] },
   {
@@ -30,23 +27,3 @@ const SCHEDULES: Schedule[] = [
     ],
   },
 ];
-
-async function runSchedule(services: Services, { intervalSeconds, tasks }: Schedule, signal: AbortSignal) {
-  while (!signal.aborted) {
-    for (const task of tasks)
-      await task(services).catch((err) => services.log.warn({ err }, `${task.name} failed`));
-    await sleep(intervalSeconds * 1000, null, { signal }).catch(() => {});
-  }
-}
-
-/** Starts the periodic tasks. Every worker runs all of them, so each is safe to run concurrently. */
-export function startMaintenance(services: Services) {
-  const controller = new AbortController();
-  const loops = SCHEDULES.map((schedule) => runSchedule(services, schedule, controller.signal));
-  return {
-    async stop() {
-      controller.abort();
-      await Promise.all(loops);
-    },
-  };
-}

@@ -13,9 +13,10 @@ import { trackHotspotsJob } from '../tours/tracks.ts';
 import { attempt } from './attempts.ts';
 import { deleteJobPriority } from './fairness.ts';
 import { JOB_LANES, type Lane, LANE_CONCURRENCY } from './lanes.ts';
-import { startMaintenance } from './maintenance.ts';
+import { MAINTENANCE_SCHEDULES } from './maintenance.ts';
 import { openPresence } from './presence.ts';
 import type { Job, JobName, Payloads } from './queue.ts';
+import { startSchedule } from './schedule.ts';
 
 const JOBS: { [Name in JobName]: Job<Name> } = {
   analyse_frame: analyseFrameJob,
@@ -71,12 +72,12 @@ export async function startWorker(services: Services, onLost: (error: Error) => 
 
   const runners: Runner[] = [];
   for (const lane of LANES) runners.push(await startLane(lane));
-  const maintenance = startMaintenance(services);
+  const schedules = MAINTENANCE_SCHEDULES.map((schedule) => startSchedule(services, schedule));
 
   return {
     /** Takes no more jobs, and waits for those under way. */
     async stop() {
-      await Promise.all([...runners, maintenance].map((part) => part.stop()));
+      await Promise.all([...runners, ...schedules].map((part) => part.stop()));
       presence.close();
       await pgPool.end();
     },

@@ -9,11 +9,13 @@ import { createPicturePool } from './pool.ts';
 const CACHE_BYTES = 192 * 1024 * 1024;
 
 const STORED_PICTURE = /^[\w-]+\.(jpg|webp)$/;
+const MASTER_PICTURE = /^master-/i;
 const ZOOMED_PICTURE = /^zoom\/(\d{1,5})\/(\d{1,2})(?:\/(\d{1,2})-(\d{1,2}))?\.jpg$/;
 
 export const tilePath = (width: number) => `zoom/${width}/{frame}/{column}-{row}.jpg`;
 export const wholeFramePath = (width: number) => `zoom/${width}/{frame}.jpg`;
 
+/** `wholeFrames` admits the stored masters and whole enlarged frames, which a public tour does not serve. */
 type Allowance = { maxWidth: number; wholeFrames: boolean };
 
 /** Reads pictures for the API. Tiles are cut when asked for and kept only in memory, so they cannot fill a disk. */
@@ -50,6 +52,7 @@ export function createMediaReader(storage: Storage) {
   }
 
   async function picture(bundle: string, path: string, allowance: Allowance) {
+    if (MASTER_PICTURE.test(path) && !allowance.wholeFrames) throw notFound('File');
     if (STORED_PICTURE.test(path)) return stored(keyOf(bundle, path));
     const match = ZOOMED_PICTURE.exec(path);
     if (!match) throw notFound('File');

@@ -17,6 +17,7 @@ export function mediaRoutes(app: App, { db, storage }: Stores, reader: MediaRead
     '/media/:bundle/*',
     {
       config: { ...MEMBER, passFor: 'bundle' },
+      compress: false,
       schema: { summary: 'A private picture: /media/ and its remoteKey', params: mediaParams },
     },
     async ({ caller, params: { bundle, '*': path } }, reply) => {

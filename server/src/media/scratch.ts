@@ -5,7 +5,8 @@ import { join } from 'node:path';
 const PREFIX = 'lotlap-scratch-';
 const ABANDONED_AFTER_MS = 2 * 3_600_000;
 
-const remove = (path: string) => rm(path, { recursive: true, force: true });
+/** It retries because an aborted download may still be creating its file, which fails `rm` with ENOTEMPTY. */
+const remove = (path: string) => rm(path, { recursive: true, force: true, maxRetries: 3 });
 
 /** Gives `use` the path of a file that it may create, and removes that file afterwards. */
 export async function withScratchFile<Result>(name: string, use: (path: string) => Promise<Result>) {

@@ -37,7 +37,8 @@ const MAKERS: Record<RenderFormat, (services: Services, task: Task) => Promise<v
     writeFile(outPath, await makeGif(framesIn(storage, render.spin!))),
   tiles: (_services, { render, vehicle, outPath }) =>
     writeFile(outPath, JSON.stringify(tilesManifest(keyOf, render, vehicle))),
-  pdf: async (services, { vehicle, outPath }) => writeFile(outPath, await printReport(services, vehicle)),
+  pdf: async (services, { vehicle, outPath, signal }) =>
+    writeFile(outPath, await printReport(services, vehicle, signal)),
 };
 
 const unfinished = (id: string) => and(eq(renders.id, id), inArray(renders.state, ['queued', 'running']));

@@ -51,7 +51,11 @@ async function reportHtml({ db, storage }: Stores, vehicle: VehicleRow) {
   });
 }
 
-export async function printReport(services: Needs<'db' | 'storage' | 'settings'>, vehicle: VehicleRow) {
+export async function printReport(
+  services: Needs<'db' | 'storage' | 'settings'>,
+  vehicle: VehicleRow,
+  signal: AbortSignal,
+) {
   const executablePath = requireTool(services.settings, 'chromium');
   const html = await reportHtml(services, vehicle);
   // Loaded here because it takes a second, and most processes never print.
@@ -59,10 +63,14 @@ export async function printReport(services: Needs<'db' | 'storage' | 'settings'>
   const browser = await chromium.launch({
     executablePath,
     args: ['--disable-gpu'],
+    handleSIGHUP: false,
     handleSIGINT: false,
     handleSIGTERM: false,
   });
+  // `page.pdf()` has no timeout. Closing the browser makes it reject.
+  signal.addEventListener('abort', () => void browser.close().catch(() => {}));
   try {
+    signal.throwIfAborted();
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
     await page.setContent(html, { timeout: 120_000 });
     return await page.pdf({ preferCSSPageSize: true, printBackground: true });

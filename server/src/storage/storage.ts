@@ -20,3 +20,5 @@ export class MissingFile extends Error {
     super(`${key} is not in storage`);
   }
 }
+
+export const isDiskFull = (error: unknown) => (error as NodeJS.ErrnoException)?.code === 'ENOSPC';

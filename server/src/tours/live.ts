@@ -1,4 +1,4 @@
-import { tidyVin } from '@lotlap/domain';
+import { Refusal, tidyVin } from '@lotlap/domain';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../db/connect.ts';
 import { dealerships, publicBundles, snapshots, vehicles } from '../db/schema/index.ts';
@@ -23,6 +23,12 @@ export type LiveTour = NonNullable<Awaited<ReturnType<typeof findLiveTour>>>;
 
 export const findTourBySlug = async (db: Db, slug: string) =>
   /^\w+$/.test(slug) ? findLiveTour(db, eq(vehicles.publicSlug, slug)) : undefined;
+
+export async function requireTourBySlug(db: Db, slug: string) {
+  const tour = await findTourBySlug(db, slug);
+  if (!tour) throw new Refusal('not_found', 'Tour unavailable');
+  return tour;
+}
 
 /** A VIN decides alone when it is given, since dealers reuse stock numbers. */
 export async function findTourByCar(

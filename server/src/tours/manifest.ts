@@ -1,4 +1,11 @@
-import { headingOf, heroIndex, type Manifest, type Resolution, zoomLevels } from '@lotlap/domain';
+import {
+  headingOf,
+  heroIndex,
+  type Manifest,
+  type Resolution,
+  vehicleTitle,
+  zoomLevels,
+} from '@lotlap/domain';
 import type { SpinSet } from '../db/schema/index.ts';
 import { FILES } from '../media/files.ts';
 import { type MediaLink, publicMedia, tourUrl } from '../media/links.ts';
@@ -49,3 +56,8 @@ export function manifestOf(publicUrl: string, { slug, dealership, snapshot }: Li
     })),
   };
 }
+
+export const getTourLink = (publicUrl: string, { slug, snapshot }: LiveTour) => ({
+  url: tourUrl(publicUrl, slug),
+  title: vehicleTitle(snapshot.facts),
+});

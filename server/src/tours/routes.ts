@@ -1,14 +1,13 @@
-import { embedSize, iframeSnippet, line, manifestSchema, Refusal, vehicleTitle } from '@lotlap/domain';
+import { line, manifestSchema } from '@lotlap/domain';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { notFound } from '../db/query.ts';
 import { answers, type App, byId, PUBLIC } from '../http/routing.ts';
-import { tourUrl } from '../media/links.ts';
 import { type MediaReader, pictureType } from '../media/reader.ts';
 import { mediaParams } from '../media/routes.ts';
 import type { Needs } from '../services.ts';
-import { createPublicGate, findTourByCar, findTourBySlug, type LiveTour } from './live.ts';
-import { manifestOf } from './manifest.ts';
+import { createPublicGate, findTourByCar, findTourBySlug, type LiveTour, requireTourBySlug } from './live.ts';
+import { getTourLink, manifestOf } from './manifest.ts';
 import { loadTourPages } from './pages/index.ts';
 
 /** Short enough that a tour taken down leaves a CDN within minutes. */
@@ -17,13 +16,6 @@ const PAGE_CACHING = 'public, max-age=0, s-maxage=60';
 
 const bySlug = z.object({ slug: z.string() });
 const byCar = z.object({ vin: line('vin', 100).optional(), stock: line('stock', 100).optional() });
-const pixels = z.coerce.number().positive().optional();
-const oembedQuery = z.object({
-  url: z.url(),
-  maxwidth: pixels,
-  maxheight: pixels,
-  format: z.string().optional(),
-});
 
 export async function tourRoutes(app: App, { db, settings }: Needs<'db' | 'settings'>, reader: MediaReader) {
   const { PUBLIC_URL } = settings;
@@ -37,16 +29,6 @@ export async function tourRoutes(app: App, { db, settings }: Needs<'db' | 'setti
       .send(html);
 
   const pageOf = (tour: LiveTour) => pages.tour(manifestOf(PUBLIC_URL, tour));
-  const cardOf = ({ slug, snapshot }: LiveTour) => ({
-    url: tourUrl(PUBLIC_URL, slug),
-    title: vehicleTitle(snapshot.facts),
-  });
-
-  async function requireTour(slug: string) {
-    const tour = await findTourBySlug(db, slug);
-    if (!tour) throw new Refusal('not_found', 'Tour unavailable');
-    return tour;
-  }
 
   app.get(
     '/tours/:slug',
@@ -66,7 +48,7 @@ export async function tourRoutes(app: App, { db, settings }: Needs<'db' | 'setti
     async ({ params }, reply) =>
       reply
         .header('cache-control', PAGE_CACHING)
-        .send(manifestOf(PUBLIC_URL, await requireTour(params.slug))),
+        .send(manifestOf(PUBLIC_URL, await requireTourBySlug(db, params.slug))),
   );
 
   app.get(
@@ -115,34 +97,9 @@ export async function tourRoutes(app: App, { db, settings }: Needs<'db' | 'setti
     },
     async ({ params, query }, reply) => {
       const tour = await findTourByCar(db, params.id, query);
-      return reply.header('cache-control', PAGE_CACHING).send({ tour: tour ? cardOf(tour) : null });
-    },
-  );
-
-  app.get(
-    '/oembed',
-    { config: PUBLIC, schema: { summary: "oEmbed for a tour's address", querystring: oembedQuery } },
-    async ({ query }, reply) => {
-      if (query.format && query.format !== 'json')
-        return reply.code(501).send({ code: 'invalid', message: 'Only format=json is offered' });
-      const { origin, pathname } = new URL(query.url);
-      const { url, title } = cardOf(
-        await requireTour((origin === PUBLIC_URL && /^\/tours\/(\w+)\/?$/.exec(pathname)?.[1]) || ''),
-      );
-      const usual = embedSize();
-      const { maxwidth = Infinity, maxheight = Infinity } = query;
-      const size = embedSize(
-        Math.floor(Math.min(usual.width, maxwidth, (maxheight * usual.width) / usual.height)),
-      );
-      return {
-        version: '1.0',
-        type: 'rich',
-        provider_name: 'Lotlap',
-        provider_url: PUBLIC_URL,
-        title,
-        html: iframeSnippet(url, title, size.width),
-        ...size,
-      };
+      return reply
+        .header('cache-control', PAGE_CACHING)
+        .send({ tour: tour ? getTourLink(PUBLIC_URL, tour) : null });
     },
   );
 }

@@ -15,6 +15,9 @@ async function readParts(request: FastifyRequest, path: string, maxBytes: number
   const tooLarge = new Refusal('too_large', `The file is larger than ${formatMegabytes(maxBytes)}`);
   if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge;
 
+  // The multipart parser would wait forever for the `close` event that such a request has already emitted.
+  if (request.raw.destroyed) throw new Error('the connection was closed');
+
   const fields = new Map<string, unknown>();
   let file: ReceivedFile | undefined;
   const limits = { fileSize: maxBytes, files: 1, fields: 20, fieldSize: 8192 };

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MODEL_FILES } from '@lotlap/imaging/cutout';
 import proto from 'onnx-proto';
-import { prepared } from '../support/prepared.ts';
+import { prepared } from './prepared.ts';
 
 const { ModelProto, TensorProto } = proto.onnx;
 const { FLOAT } = TensorProto.DataType;
@@ -19,9 +19,9 @@ const picture = (name: string, channels: number) => ({
   },
 });
 
-/** One-layer models that find the sample car by its red paint. The real ones would take most of the soak's time. */
+/** One-layer models that find the sample car by its red paint. For tests in which the cut-out's quality does not matter. */
 export const paintModels = () =>
-  prepared('paint-models', ['test/soak/paint-models.ts'], async (folder) => {
+  prepared('paint-models', ['test/support/paint-models.ts'], async (folder) => {
     const outputs = ['a', 'b', 'c', 'd'];
     const graph = {
       name: 'paint',
