@@ -1,98 +1,83 @@
 import { wrap } from '@lotlap/domain/angles';
-import { clamp, isInside } from '@lotlap/domain/geometry';
-import { valueAt } from './grid.ts';
-import { Hull } from './hull.ts';
-import { type Match, readMotion, unpackMatch } from './record.ts';
-import type { Sighting } from './tracks.ts';
-import { lengthBetween, type Lens, type Place, placeAlong } from './viewpoint.ts';
+import { isInside, type Point } from '@lotlap/domain/geometry';
+import { addScaled, Camera, dot, getPointOnRay, normalize, type Ray, type Vector3 } from './camera.ts';
+import { decodeMotion } from './record.ts';
+import { castRay, getNormal, sampleVolume, type Volume } from './volume.ts';
 
-/** The hull bridges hollows, so the pictures may put a spot at any of these depths behind it. Car lengths. */
-const DEPTHS = Array.from({ length: 70 }, (_, at) => (at - 15) * 0.002);
-/** What each car length from the hull costs, against a step whose flow agrees wholly. */
-const DOUBT = 25;
-/** In fractions of the picture. */
-const FLOW_NOISE = 0.0012;
-const STEPS_ASKED = [-3, -2, -1, 0, 1, 2];
+/** In fractions of the frame's image. */
+export type FramePoint = Point & { frameIndex: number };
+
+/** Lengths are in car lengths. An anchor whose ray passes farther than this from the surface is not on the car. */
+const MAX_CLEARANCE = 0.04;
+/** The typical error of the reconstructed surface. */
+const SURFACE_DEVIATION = 0.002;
+const DEPTH_STEP = 0.001;
+const DEPTH_RANGE = 0.35;
+/** A marker leaves an upright panel about 12° before it is edge-on. */
+const MIN_FACING_COSINE = 0.2;
+/** Keeps a spot from being occluded by the surface's own roughness. */
+const SHADOW_RAY_BIAS = 0.01;
+/** How far a marker follows each way, as a fraction of the lap. */
+const MAX_SPAN = 1 / 3;
+
+/** The probability that a point at this signed distance is outside the car: Student's t with 2 degrees of freedom. */
+const getOutsideProbability = (distance: number) =>
+  0.5 + distance / (2 * Math.sqrt(distance ** 2 + 2 * SURFACE_DEVIATION ** 2));
 
 /**
- * A spot is out of sight once a place this far under it lies behind this much of the car, which happens a little
- * before its panel is edge-on. Car lengths.
+ * The median depth at which a ray meets an uncertain surface. Where the ray grazes a roof or a hood, a small error
+ * in height moves the first intersection a long way, or removes it. The median is stable there.
  */
-const UNDER = 0.012;
-const BEHIND = 0.045;
+function estimateDepth(surface: Volume, ray: Ray): number | null {
+  const hit = castRay(surface, ray);
+  if (hit.clearance > MAX_CLEARANCE) return null;
+  const start = hit.depth - DEPTH_RANGE;
+  const transmittances = [1];
+  for (let depth = start + DEPTH_STEP, previous = 1; depth < hit.depth + DEPTH_RANGE; depth += DEPTH_STEP) {
+    const outside = getOutsideProbability(sampleVolume(surface, getPointOnRay(ray, depth)));
+    transmittances.push(transmittances.at(-1)! * Math.min(1, outside / previous));
+    previous = outside;
+  }
+  const median = (1 + transmittances.at(-1)!) / 2;
+  return start + DEPTH_STEP * transmittances.findIndex((transmittance) => transmittance <= median);
+}
 
-/** A tap that just misses the car is tried again, this much nearer its middle and on a hull this much looser. */
-const NUDGES = [0, 0.04, 0.08, 0.16];
-const MIDDLE: Place = { x: 0, y: 0.13, z: 0 };
-
-/** Moves a place a little towards the car's middle, on the level: into a door, but only along a roof. */
-function sunk(from: Place): Place {
-  const spine = { x: clamp(from.x, -0.3, 0.3), y: from.y, z: 0 };
-  return placeAlong(
-    { from, x: spine.x - from.x, y: 0, z: -from.z },
-    UNDER / Math.max(UNDER, lengthBetween(from, spine)),
+function isVisible(surface: Volume, position: Vector3, camera: Camera) {
+  const normal = getNormal(surface, position);
+  const toCamera = normalize(addScaled(camera.position, position, -1));
+  // A hood or roof is seen at a grazing angle in every frame, so it gets no margin.
+  if (dot(toCamera, normal) < MIN_FACING_COSINE * (1 - Math.abs(normal.y))) return false;
+  const origin = addScaled(position, normal, SURFACE_DEVIATION - sampleVolume(surface, position));
+  return (
+    castRay(surface, { origin: addScaled(origin, toCamera, SHADOW_RAY_BIAS), direction: toCamera })
+      .clearance > 0
   );
 }
 
-/** How well the measured flow of one step bears out that something is at this place. */
-function support(place: Place, { car, agreement }: Match, from: Lens, to: Lens) {
-  const [a, b] = [from.pointOf(place), to.pointOf(place)];
-  const [x, y] = [(a.x + b.x) / 2, (a.y + b.y) / 2];
-  const off = Math.hypot(valueAt(car.x, x, y) - (x - a.x), valueAt(car.y, x, y) - (y - a.y));
-  return Math.max(0, valueAt(agreement, x, y)) ** 2 / (1 + (off / FLOW_NOISE) ** 2);
-}
-
-/** Finds each tap's place on the car, and looks at that place from every frame. */
-export function follow(motion: Buffer, anchors: Sighting[]): Sighting[][] {
-  const { viewpoints, matches } = readMotion(motion);
-  const steps = matches.map(unpackMatch);
-  const hull = new Hull(
-    steps.map(({ mask }) => mask),
-    viewpoints,
-  );
-  const lensOf = (index: number) => hull.lenses[wrap(index, steps.length)]!;
-
-  function touch({ frameIndex, x, y }: Sighting) {
-    const middle = lensOf(frameIndex).pointOf(MIDDLE);
-    for (const nudge of NUDGES) {
-      const ray = lensOf(frameIndex).rayOf({ x: x + (middle.x - x) * nudge, y: y + (middle.y - y) * nudge });
-      const length = hull.lengthTo(ray, nudge || undefined);
-      if (length !== null) return { length, under: sunk(placeAlong(ray, length)) };
-    }
-    return null;
-  }
-
-  function placeOf(anchor: Sighting, length: number) {
-    const ray = lensOf(anchor.frameIndex).rayOf(anchor);
-    const asked = STEPS_ASKED.map((apart) => wrap(anchor.frameIndex + apart, steps.length));
-    const scores = DEPTHS.map((depth) =>
-      asked.reduce(
-        (sum, at) => sum + support(placeAlong(ray, length + depth), steps[at]!, lensOf(at), lensOf(at + 1)),
-        -DOUBT * Math.abs(depth),
-      ),
-    );
-    return placeAlong(ray, length + DEPTHS[scores.indexOf(Math.max(...scores))]!);
-  }
-
-  function carBefore(under: Place, lens: Lens) {
-    return lengthBetween(lens.eye, under) - (hull.lengthTo(lens.rayOf(lens.pointOf(under))) ?? Infinity);
-  }
+/** Locates each anchor on the car's surface, and projects it into the neighbouring frames that see it. */
+export function followAnchors(motion: Buffer, anchors: FramePoint[]): FramePoint[][] {
+  const { poses, verifiedSteps, surface } = decodeMotion(motion);
+  const cameras = poses.map((pose) => new Camera(pose));
 
   return anchors.map(({ frameIndex, x, y }) => {
     const anchor = { frameIndex, x, y };
-    const touched = touch(anchor);
-    if (!touched) return [anchor];
-    const place = placeOf(anchor, touched.length);
+    const ray = cameras[frameIndex]!.getRay(anchor);
+    const depth = estimateDepth(surface, ray);
+    if (depth === null) return [anchor];
+    const position = getPointOnRay(ray, depth);
 
-    const walk = (way: number) => {
-      const trail: Sighting[] = [];
-      for (let index = frameIndex + way; trail.length < steps.length / 3; index += way) {
-        const point = lensOf(index).pointOf(place);
-        if (!isInside(point) || carBefore(touched.under, lensOf(index)) > BEHIND) break;
-        trail.push({ frameIndex: wrap(index, steps.length), ...point });
+    const followDirection = (direction: 1 | -1) => {
+      const markers: FramePoint[] = [];
+      for (let step = 1; step <= cameras.length * MAX_SPAN; step++) {
+        const index = wrap(frameIndex + direction * step, cameras.length);
+        // No marker is better than one on the wrong panel.
+        if (!verifiedSteps.at(direction > 0 ? index - 1 : index)) break;
+        const point = cameras[index]!.project(position);
+        if (!isInside(point) || !isVisible(surface, position, cameras[index]!)) break;
+        markers.push({ frameIndex: index, ...point });
       }
-      return trail;
+      return markers;
     };
-    return [...walk(-1).reverse(), anchor, ...walk(1)];
+    return [...followDirection(-1).reverse(), anchor, ...followDirection(1)];
   });
 }

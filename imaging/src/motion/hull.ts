@@ -1,59 +1,47 @@
-import { isInside } from '@lotlap/domain/geometry';
-import { type Grid, valueAt } from './grid.ts';
-import { Lens, type Place, placeAlong, type Ray, type Viewpoint } from './viewpoint.ts';
+import { distanceTo } from '../raster/regions.ts';
+import type { Camera } from './camera.ts';
+import { type Grid, makeGrid, sampleFraction } from './grid.ts';
+import { makeVolume, MAX_DISTANCE, type Volume } from './volume.ts';
 
-/** In car lengths: the half sides of a box that holds any car, and the stride of a ray through it. */
-const HALF_LENGTH = 0.6;
-const HALF_WIDTH = 0.32;
-const STRIDE = 0.024;
-const HALVINGS = 3;
+export type Silhouette = { camera: Camera; outlineDistance: Grid };
 
-/** The share of the masks that may disagree about a place, since neither they nor the cameras are exact. */
-const DISSENT = 0.03;
-
-/** A hood or roof is cut down by whichever of many cameras errs lowest, so it is raised by this much. */
-const LIFT = 0.004;
-
-/** The visual hull: whatever lies inside the car's mask from every side. */
-export class Hull {
-  readonly lenses: Lens[];
-  private readonly masks: Grid[];
-  /** The masks that ruled out one place usually rule out the next, so they are asked first. */
-  private firstAsked = 0;
-
-  constructor(masks: Grid[], viewpoints: Viewpoint[]) {
-    this.masks = masks;
-    this.lenses = viewpoints.map((viewpoint) => new Lens(viewpoint));
+/** The signed distance to a mask's outline, in image widths, negative inside. */
+export function getOutlineDistance({ data: coverage, width, height }: Grid): Grid {
+  const binary = { data: new Uint8Array(coverage.length), width, height };
+  for (let index = 0; index < coverage.length; index++) binary.data[index] = coverage[index]! + 0.5;
+  const [toInside, toOutside] = [distanceTo(binary, 1), distanceTo(binary, 0)];
+  const distance = makeGrid(binary);
+  for (let index = 0; index < coverage.length; index++) {
+    const pixels = toInside[index]! - toOutside[index]!;
+    // Next to the outline, the anti-aliased coverage gives the subpixel distance.
+    distance.data[index] =
+      (Math.abs(pixels) > 1 ? pixels - Math.sign(pixels) / 2 : 0.5 - coverage[index]!) / width;
   }
+  return distance;
+}
 
-  /** How far a ray goes before it meets the car. */
-  lengthTo(ray: Ray, dissent = DISSENT): number | null {
-    const [toEnd, toSide] = [HALF_LENGTH / Math.abs(ray.x), HALF_WIDTH / Math.abs(ray.z)];
-    const near = Math.max(0, -ray.from.x / ray.x - toEnd, -ray.from.z / ray.z - toSide);
-    const far = Math.min(-ray.from.x / ray.x + toEnd, -ray.from.z / ray.z + toSide, near + 2);
-    for (let length = near; length < far; length += STRIDE) {
-      if (!this.holds(placeAlong(ray, length), dissent)) continue;
-      let middle = length - STRIDE / 2;
-      for (let step = 0; step < HALVINGS; step++)
-        middle += (this.holds(placeAlong(ray, middle), dissent) ? -STRIDE : STRIDE) / (4 << step);
-      return middle;
+/**
+ * The visual hull: the intersection of every frame's silhouette cone. Masks and cameras have errors, so each voxel
+ * ignores the `outlierFraction` of the frames that put it farthest outside.
+ */
+export function buildHull(
+  silhouettes: Silhouette[],
+  { voxelSize, outlierFraction }: { voxelSize: number; outlierFraction: number },
+): Volume {
+  const outlierCount = Math.floor(outlierFraction * silhouettes.length);
+  // In descending order.
+  const largest = new Float64Array(outlierCount + 1);
+  return makeVolume(voxelSize, (position) => {
+    for (let rank = 0; rank <= outlierCount; rank++) largest[rank] = -MAX_DISTANCE;
+    for (const { camera, outlineDistance } of silhouettes) {
+      const { x, y } = camera.project(position);
+      const distance = sampleFraction(outlineDistance, x, y) * camera.getSpanAt(position);
+      if (distance <= largest[outlierCount]!) continue;
+      let rank = outlierCount;
+      for (; rank > 0 && largest[rank - 1]! < distance; rank--) largest[rank] = largest[rank - 1]!;
+      largest[rank] = distance;
+      if (largest[outlierCount]! >= MAX_DISTANCE) return MAX_DISTANCE;
     }
-    return null;
-  }
-
-  private holds({ x, y, z }: Place, dissent: number) {
-    const place = { x, y: y - LIFT, z };
-    const { masks, lenses } = this;
-    let allowed = dissent * masks.length;
-    for (let asked = 0; asked < masks.length; asked++) {
-      const index = (this.firstAsked + asked) % masks.length;
-      const point = lenses[index]!.pointOf(place);
-      // Beyond the picture's edge a cut-off car may go on, but not for ever.
-      allowed -= Math.max(1 - valueAt(masks[index]!, point.x, point.y), isInside(point) ? 0 : 0.05);
-      if (allowed >= 0) continue;
-      this.firstAsked = index + masks.length - Math.floor(dissent * masks.length);
-      return false;
-    }
-    return true;
-  }
+    return largest[outlierCount]!;
+  });
 }

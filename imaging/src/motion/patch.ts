@@ -1,54 +1,57 @@
-import type { Point } from '@lotlap/domain/geometry';
-import type { Flow } from './flow.ts';
-import { type Grid, valueAt } from './grid.ts';
+import type { Point, Size } from '@lotlap/domain/geometry';
+import { addScaled, type Camera, dot, getPointOnRay, type Vector3 } from './camera.ts';
+import { type Grid, sampleFraction } from './grid.ts';
 
-const RADIUS = 2;
-const SIDE = 2 * RADIUS + 3;
-const ROUNDS = 3;
-/** Holds a patch back along an edge, where the pictures cannot tell. */
-const DAMPING = 0.03;
+/** A planar piece of the car. `right` and `down` each span one pixel of the frame in which it was defined. */
+type Patch = { centre: Vector3; right: Vector3; down: Vector3 };
 
-/**
- * Lucas-Kanade on one small patch about a point seen from halfway. Dense flow is smooth, so the reflections round a
- * detail drag it a little; this finds how much further the detail itself moved, and how alike it then looks, up to 1.
- */
-export function matchPatch(first: Grid, second: Grid, flow: Flow, centre: Point) {
-  const { width, height } = first;
-  const [before, after, xs, ys]: [number[], number[], number[], number[]] = [[], [], [], []];
-  for (let at = 0; at < SIDE * SIDE; at++) {
-    const x = centre.x + ((at % SIDE) - RADIUS - 1) / width;
-    const y = centre.y + (Math.floor(at / SIDE) - RADIUS - 1) / height;
-    const u = valueAt(flow.x, x, y);
-    const v = valueAt(flow.y, x, y);
-    before[at] = valueAt(first, x - u, y - v);
-    xs[at] = x + u;
-    ys[at] = y + v;
-  }
+/** A patch in one frame, in fractions of the image. */
+export type ProjectedPatch = { centre: Point; right: Point; down: Point };
 
-  const found = { x: 0, y: 0, likeness: 0 };
-  for (let round = 0; round < ROUNDS; round++) {
-    let brighter = 0;
-    for (let at = 0; at < SIDE * SIDE; at++) {
-      after[at] = valueAt(second, xs[at]! + found.x, ys[at]! + found.y);
-      brighter += (after[at]! - before[at]!) / (SIDE * SIDE);
+/** A patch is tilted towards the camera by this much, so that it stays finite on a surface seen edge-on. */
+const FRONTAL_BIAS = 0.15;
+
+/** The patch at `depth` along the ray through `point`, for an image of `size`. */
+export function makePatch(camera: Camera, point: Point, depth: number, normal: Vector3, size: Size): Patch {
+  const ray = camera.getRay(point);
+  const centre = getPointOnRay(ray, depth);
+  const facing = addScaled(normal, ray.direction, -FRONTAL_BIAS - Math.max(0, dot(normal, ray.direction)));
+  const [right, down] = [
+    { x: point.x + 1 / size.width, y: point.y },
+    { x: point.x, y: point.y + 1 / size.height },
+  ].map((neighbour) => {
+    const other = camera.getRay(neighbour);
+    const otherDepth = (depth * dot(ray.direction, facing)) / dot(other.direction, facing);
+    return addScaled(getPointOnRay(other, otherDepth), centre, -1);
+  });
+  return { centre, right: right!, down: down! };
+}
+
+export function projectPatch(camera: Camera, patch: Patch): ProjectedPatch {
+  const centre = camera.project(patch.centre);
+  const right = camera.project(addScaled(patch.centre, patch.right, 1));
+  const down = camera.project(addScaled(patch.centre, patch.down, 1));
+  return {
+    centre,
+    right: { x: right.x - centre.x, y: right.y - centre.y },
+    down: { x: down.x - centre.x, y: down.y - centre.y },
+  };
+}
+
+/** The area of one of the patch's pixels, as a fraction of the image. Negative when seen from behind. */
+export const getPixelArea = ({ right, down }: ProjectedPatch) => right.x * down.y - right.y * down.x;
+
+/** Fills `output`, whose sides must be odd, with the pixels around the patch's centre. */
+export function samplePatch(image: Grid, { centre, right, down }: ProjectedPatch, output: Grid) {
+  const radiusX = output.width >> 1;
+  const radiusY = output.height >> 1;
+  for (let row = -radiusY, index = 0; row <= radiusY; row++) {
+    for (let column = -radiusX; column <= radiusX; column++) {
+      output.data[index++] = sampleFraction(
+        image,
+        centre.x + column * right.x + row * down.x,
+        centre.y + column * right.y + row * down.y,
+      );
     }
-    let [xx, xy, yy, pullX, pullY, unlike] = [1e-6, 0, 1e-6, 0, 0, 0];
-    for (let at = SIDE; at < SIDE * (SIDE - 1); at++) {
-      if ((at + 1) % SIDE < 2) continue;
-      const slopeX = (before[at + 1]! - before[at - 1]! + after[at + 1]! - after[at - 1]!) / 4;
-      const slopeY = (before[at + SIDE]! - before[at - SIDE]! + after[at + SIDE]! - after[at - SIDE]!) / 4;
-      const off = before[at]! + brighter - after[at]!;
-      xx += slopeX * slopeX;
-      xy += slopeX * slopeY;
-      yy += slopeY * slopeY;
-      pullX += slopeX * off;
-      pullY += slopeY * off;
-      unlike += (slopeX - (before[at + 1]! - before[at - 1]!) / 2) ** 2;
-    }
-    found.likeness = (xx - unlike) / (xx + unlike);
-    const [a, b] = [xx + DAMPING * yy, yy + DAMPING * xx];
-    found.x += (b * pullX - xy * pullY) / (a * b - xy * xy) / width;
-    found.y += (a * pullY - xy * pullX) / (a * b - xy * xy) / height;
   }
-  return found;
 }

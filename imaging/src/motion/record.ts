@@ -1,48 +1,34 @@
 import { deserialize, serialize } from 'node:v8';
 import { deflateSync, inflateSync } from 'node:zlib';
-import type { Size } from '@lotlap/domain/geometry';
-import type { Flow } from './flow.ts';
-import { type Grid, makeGrid } from './grid.ts';
-import type { Viewpoint } from './viewpoint.ts';
+import { clamp } from '@lotlap/domain/geometry';
+import type { Pose } from './camera.ts';
+import { MAX_DISTANCE, type Volume } from './volume.ts';
 
-const FORMAT = 1;
+type Motion = {
+  poses: Pose[];
+  /** For each frame, whether feature tracks confirm the step from its pose to the next. */
+  verifiedSteps: boolean[];
+  surface: Volume;
+};
 
-/** A frame's mask, the car's flow from it to the next, and where the pictures bear that flow out. */
-export type Match = { mask: Grid; car: Flow; agreement: Grid };
+const FORMAT = 2;
+/** A distance is stored as one signed byte. */
+const MAX_LEVEL = 127;
+const DISTANCE_PER_LEVEL = MAX_DISTANCE / MAX_LEVEL;
 
-/** Matches stay packed until a thread needs them. */
-type Motion = { viewpoints: Viewpoint[]; matches: Buffer[] };
-
-export const writeMotion = (motion: Motion) => serialize({ format: FORMAT, ...motion });
-
-export function readMotion(bytes: Buffer): Motion {
-  const motion = deserialize(bytes);
-  if (motion.format !== FORMAT)
-    throw new Error(`Motion format ${motion.format} is unknown. Save the spin again`);
-  return motion;
+export function encodeMotion({ poses, verifiedSteps, surface: { voxelSize, counts, data } }: Motion): Buffer {
+  const levels = new Int8Array(
+    data.map((distance) => clamp(Math.round(distance / DISTANCE_PER_LEVEL), -MAX_LEVEL, MAX_LEVEL)),
+  );
+  return serialize({ format: FORMAT, poses, verifiedSteps, voxelSize, counts, levels: deflateSync(levels) });
 }
 
-/** Values are kept to one part in this, as differences from cell to cell, which deflate well. */
-const PARTS = 8192;
-type PackedGrid = Size & { changes: Int16Array };
-
-function packGrid({ width, height, data }: Grid): PackedGrid {
-  const changes = new Int16Array(data.length);
-  for (let at = 0, last = 0; at < data.length; last += changes[at++]!)
-    changes[at] = Math.round(data[at]! * PARTS) - last;
-  return { width, height, changes };
-}
-
-function unpackGrid({ changes, ...size }: PackedGrid): Grid {
-  const grid = makeGrid(size);
-  for (let at = 0, value = 0; at < changes.length; at++) grid.data[at] = (value += changes[at]!) / PARTS;
-  return grid;
-}
-
-export const packMatch = ({ mask, car, agreement }: Match) =>
-  deflateSync(serialize([mask, car.x, car.y, agreement].map(packGrid)), { level: 1 });
-
-export function unpackMatch(bytes: Buffer): Match {
-  const [mask, x, y, agreement] = deserialize(inflateSync(bytes)).map(unpackGrid);
-  return { mask, car: { x, y }, agreement };
+export function decodeMotion(bytes: Buffer): Motion {
+  const { format, poses, verifiedSteps, voxelSize, counts, levels } = deserialize(bytes);
+  if (format !== FORMAT)
+    throw new Error(`Expected motion format ${FORMAT}, got ${format}. Save the spin again`);
+  const data = new Float32Array(new Int8Array(inflateSync(levels))).map(
+    (level) => level * DISTANCE_PER_LEVEL,
+  );
+  return { poses, verifiedSteps, surface: { voxelSize, counts, data } };
 }

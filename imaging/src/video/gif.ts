@@ -1,18 +1,18 @@
 import sharp from 'sharp';
 import type { SpinFrames } from '../motion/index.ts';
-import { TURN_SECONDS } from './turn.ts';
+import { TURN_SECONDS } from './timing.ts';
 
 const MAX_WIDTH_PX = 720;
 const MAX_FRAMES = 36;
 const MAX_BYTES = 5_000_000;
 
-async function encode(pictures: Buffer[], width: number, height: number) {
+async function encodeGif(pictures: Buffer[], width: number, height: number) {
   const frames = await Promise.all(
     pictures.map((picture) => sharp(picture).resize(width, height, { fit: 'fill' }).raw().toBuffer()),
   );
   // A GIF counts in hundredths of a second, so the delays differ to add up exactly.
-  const startMs = (frame: number) => 10 * Math.round((frame * TURN_SECONDS * 100) / frames.length);
-  const delay = frames.map((_, frame) => startMs(frame + 1) - startMs(frame));
+  const getStartMs = (frame: number) => 10 * Math.round((frame * TURN_SECONDS * 100) / frames.length);
+  const delay = frames.map((_, frame) => getStartMs(frame + 1) - getStartMs(frame));
   return sharp(Buffer.concat(frames), {
     raw: { width, height: height * frames.length, channels: 3, pageHeight: height },
   })
@@ -27,7 +27,7 @@ export async function makeGif(spin: SpinFrames): Promise<Buffer> {
     Array.from({ length: count }, (_, frame) => spin.large(Math.floor((frame * spin.count) / count))),
   );
   for (let width = Math.min(spin.width, MAX_WIDTH_PX); ;) {
-    const gif = await encode(pictures, width, Math.round((width * spin.height) / spin.width));
+    const gif = await encodeGif(pictures, width, Math.round((width * spin.height) / spin.width));
     if (gif.length < MAX_BYTES) return gif;
     width = Math.floor(width * 0.96 * Math.sqrt(MAX_BYTES / gif.length));
   }

@@ -1,3 +1,3 @@
 export { makeGif } from './gif.ts';
-export { H264_OPTIONS, makeVideo, videoSize } from './mp4.ts';
-export { picturesOfTurn } from './turn.ts';
+export { H264_OPTIONS, makeVideo, getVideoSize } from './mp4.ts';
+export { renderTurn } from './turn.ts';

@@ -4,7 +4,9 @@ import { promisify } from 'node:util';
 import type { Size } from '@lotlap/domain/geometry';
 import type { VideoResolution } from '@lotlap/domain/render';
 import type { SpinFrames } from '../motion/index.ts';
-import { picturesOfTurn, TURN_SECONDS } from './turn.ts';
+import { decodeMotion } from '../motion/record.ts';
+import { allocatePictures, TURN_SECONDS } from './timing.ts';
+import { renderTurn } from './turn.ts';
 
 const FRAMES_PER_SECOND = 30;
 const PICTURE_COUNT = TURN_SECONDS * FRAMES_PER_SECOND;
@@ -16,11 +18,11 @@ const SCREENS: Record<VideoResolution, Size> = {
   '8K': { width: 7680, height: 4320 },
 };
 
-export function videoSize(picture: Size, resolution: VideoResolution): Size {
+export function getVideoSize(picture: Size, resolution: VideoResolution): Size {
   const screen = SCREENS[resolution];
   const scale = Math.min(screen.width / picture.width, screen.height / picture.height);
-  const even = (side: number) => 2 * Math.round((side * scale) / 2);
-  return { width: even(picture.width), height: even(picture.height) };
+  const scaleToEven = (side: number) => 2 * Math.round((side * scale) / 2);
+  return { width: scaleToEven(picture.width), height: scaleToEven(picture.height) };
 }
 
 export const H264_OPTIONS =
@@ -29,7 +31,7 @@ const COLOUR_TAGS = '-colorspace bt709 -color_primaries bt709 -color_trc iec6196
   ' ',
 );
 
-type VideoOrder = {
+type VideoOptions = {
   spin: SpinFrames;
   motion: Buffer;
   resolution: VideoResolution;
@@ -48,11 +50,13 @@ export async function makeVideo({
   outPath,
   signal,
   onProgress,
-}: VideoOrder) {
-  const size = videoSize(spin, resolution);
+}: VideoOptions) {
+  const bearings = decodeMotion(motion).poses.map(({ bearing }) => bearing);
+  const pictureCounts = allocatePictures(bearings, PICTURE_COUNT);
+  const size = getVideoSize(spin, resolution);
   // In-betweens are painted no larger than the photos, and ffmpeg enlarges them.
   const painted = size.width > spin.width ? { width: spin.width, height: spin.height } : size;
-  const options = [
+  const args = [
     `-v error -y -f rawvideo -pix_fmt yuv420p -r ${FRAMES_PER_SECOND} -s ${painted.width}x${painted.height}`.split(
       ' ',
     ),
@@ -60,23 +64,23 @@ export async function makeVideo({
     // Each of the encoder's threads holds pictures of its own.
     [...H264_OPTIONS, ...COLOUR_TAGS, '-threads', '4', '-f', 'mp4', outPath],
   ];
-  const encoding = promisify(execFile)(ffmpeg, options.flat(), { signal, killSignal: 'SIGKILL' });
+  const encoding = promisify(execFile)(ffmpeg, args.flat(), { signal, killSignal: 'SIGKILL' });
 
-  async function* reported() {
-    let done = 0;
-    for await (const picture of picturesOfTurn(spin, motion, painted, PICTURE_COUNT)) {
+  async function* renderWithProgress() {
+    let renderedCount = 0;
+    for await (const picture of renderTurn(spin, motion, painted, pictureCounts)) {
       yield picture;
-      onProgress(++done / PICTURE_COUNT);
+      onProgress(++renderedCount / PICTURE_COUNT);
     }
   }
 
   // When ffmpeg fails, its own message says more than the broken pipe does.
   for (const outcome of await Promise.allSettled([
     encoding,
-    pipeline(reported, encoding.child.stdin!, { signal }),
+    pipeline(renderWithProgress, encoding.child.stdin!, { signal }),
   ])) {
     if (outcome.status === 'fulfilled') continue;
-    const said = (outcome.reason as { stderr?: string }).stderr?.trim();
-    throw said ? new Error(`ffmpeg failed: ${said}`) : outcome.reason;
+    const stderr = (outcome.reason as { stderr?: string }).stderr?.trim();
+    throw stderr ? new Error(`ffmpeg failed: ${stderr}`) : outcome.reason;
   }
 }

@@ -1,37 +1,35 @@
 import type { Size } from '@lotlap/domain/geometry';
-import { readMotion } from '../motion/record.ts';
-import { type SpinFrames, thumbnailsOf } from '../motion/thumbnails.ts';
+import type { SpinFrames } from '../motion/frames.ts';
+import { decodeMotion } from '../motion/record.ts';
 import { THREAD_COUNT, threaded } from '../threads/index.ts';
 
-export const TURN_SECONDS = 6;
 const LARGE_WIDTH_PX = 1920;
 
-const painter = threaded<typeof import('./paint.ts')>(new URL('./paint.ts', import.meta.url));
+const painter = threaded<typeof import('./in-betweens.ts')>(new URL('./in-betweens.ts', import.meta.url));
 
-/** Evenly spaced 4:2:0 pictures of one turn, from frame 0. Only a few steps are in memory at a time. */
-export async function* picturesOfTurn(spin: SpinFrames, motion: Buffer, size: Size, count: number) {
-  const { viewpoints } = readMotion(motion);
-  const lap = await thumbnailsOf(spin);
-  const places = Array.from({ length: count }, (_, picture) => (picture * spin.count) / count);
-  const decode = async (index: number) =>
-    painter.decodeFrame(
-      await spin[size.width > LARGE_WIDTH_PX ? 'master' : 'large'](index % spin.count),
-      size,
-    );
+/**
+ * The YUV 4:2:0 pictures of one turn, from frame 0. The step from frame i to the next yields `pictureCounts[i]`
+ * pictures, of which the first is the frame itself. Only a few steps are in memory at a time.
+ */
+export async function* renderTurn(spin: SpinFrames, motion: Buffer, size: Size, pictureCounts: number[]) {
+  const { poses, verifiedSteps, surface } = decodeMotion(motion);
+  const readImage = size.width > LARGE_WIDTH_PX ? spin.master : spin.large;
+  const loadFrame = async (index: number) =>
+    painter.decodeFrame({ image: await readImage(index), mask: await spin.mask(index) }, poses[index]!, size);
 
-  const underway: Promise<Uint8Array[]>[] = [];
-  let first = decode(0);
-  for (const index of lap.keys()) {
-    const second = decode(index + 1);
-    const shares = places.filter((place) => Math.floor(place) === index).map((place) => place - index);
-    const painting = Promise.all([first, second]).then((frames) =>
-      painter.inBetweens([lap, viewpoints, index], ...frames, size, shares),
+  const pendingSteps: Promise<Uint8Array[]>[] = [];
+  let first = loadFrame(0);
+  for (const [index, pictureCount] of pictureCounts.entries()) {
+    const second = loadFrame((index + 1) % spin.count);
+    const isVerified = verifiedSteps[index]!;
+    const step = Promise.all([first, second]).then((frames) =>
+      painter.paintInBetweens({ frames, isVerified, pictureCount }, surface, size),
     );
-    // A failure is thrown when its turn comes, and must not count as unhandled before then.
-    painting.catch(() => {});
-    underway.push(painting);
+    // A rejection is thrown when its step is awaited, and must not count as unhandled before then.
+    step.catch(() => {});
+    pendingSteps.push(step);
     first = second;
-    if (underway.length > THREAD_COUNT) yield* await underway.shift()!;
+    if (pendingSteps.length > THREAD_COUNT) yield* await pendingSteps.shift()!;
   }
-  for (const painting of underway) yield* await painting;
+  for (const step of pendingSteps) yield* await step;
 }
