@@ -1,16 +1,17 @@
 import { groupByPanel, vehicleTitle } from '@lotlap/domain';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Group } from '@/components/Group';
 import { HotspotCrop } from '@/components/HotspotCrop';
 import { Row } from '@/components/Layout';
 import { ListCard } from '@/components/ListCard';
 import { Screen } from '@/components/Screen';
-import { Helper, Section } from '@/components/Section';
+import { Helper } from '@/components/Section';
 import { SeverityChip } from '@/components/SeverityChip';
 import { Thumbnail } from '@/components/Thumbnail';
 import { useDamageReport } from '@/hooks/useDamageReport';
 import { pictureOfPlace } from '@/utils/frames';
-import { joinFacts } from '@/utils/text';
+import { countOf, joinFacts } from '@/utils/text';
 import { type VehicleScreenProps, withVehicle } from './withVehicle';
 
 const THUMBNAIL_SIZE = { width: 88, height: 66 };
@@ -41,7 +42,7 @@ function Report({ vehicle, navigation }: VehicleScreenProps<'DamageReport'>) {
         />
       )}
       {groups.map(({ panel, items }) => (
-        <Section key={panel} title={panel}>
+        <Group key={panel} title={panel} detail={countOf(items.length, 'finding')}>
           {items.map(({ hotspot, number }) => {
             const { id, title, note, severity, photoKey, photoUrl } = hotspot;
             const picture = pictureOfPlace(vehicle, hotspot);
@@ -63,7 +64,7 @@ function Report({ vehicle, navigation }: VehicleScreenProps<'DamageReport'>) {
               </ListCard>
             );
           })}
-        </Section>
+        </Group>
       ))}
     </Screen>
   );

@@ -43,7 +43,8 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', paddingHorizontal: space.gutter },
   tab: {
     alignItems: 'center',
-    paddingHorizontal: space.gutter,
+    // On most phones this clips the fifth tab, which shows that the row scrolls.
+    paddingHorizontal: 14,
     paddingTop: space.card,
     paddingBottom: space.gutter,
     borderBottomWidth: 4,

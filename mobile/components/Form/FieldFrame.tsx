@@ -4,15 +4,28 @@ import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Layout';
 import { colors, radius } from '@/constants/theme';
 
-type FieldFrameProps = { focused?: boolean; error?: string; helper?: string; children: ReactNode };
+type FieldFrameProps = {
+  focused?: boolean;
+  filled?: boolean;
+  error?: string;
+  helper?: string;
+  children: ReactNode;
+};
 
 /** The outline of an input or select, and the line under it. The outline overlays, so it never moves the text. */
-export function FieldFrame({ focused, error, helper, children }: FieldFrameProps) {
+export function FieldFrame({ focused, filled, error, helper, children }: FieldFrameProps) {
   return (
     <Column gap="hair">
       <View style={styles.field}>
         {children}
-        <View style={[styles.outline, focused && styles.focused, Boolean(error) && styles.wrong]} />
+        <View
+          style={[
+            styles.outline,
+            filled && styles.filled,
+            focused && styles.focused,
+            Boolean(error) && styles.wrong,
+          ]}
+        />
       </View>
       {error ? <FieldError message={error} /> : null}
       {helper && !error ? (
@@ -41,6 +54,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     borderRadius: radius.field,
   },
+  filled: { borderColor: colors.focus },
   focused: { borderWidth: 2, borderColor: colors.focus },
   wrong: { borderWidth: 2, borderColor: colors.danger },
 });

@@ -1,17 +1,13 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Layout';
 import { colors, radius, space } from '@/constants/theme';
+import { usePulseStyle } from '@/hooks/usePulseStyle';
 
-/** List cards that are still loading, three by default. Reanimated holds the pulse under reduced motion. */
+/** List cards that are still loading, three by default. */
 export function Skeleton({ rows = 3 }: { rows?: number }) {
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: 600 }), -1, true));
-  }, [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const pulse = usePulseStyle(0.5, 600);
   return (
     <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.list, pulse]}>
       {Array.from({ length: rows }, (_, row) => (

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { storageWarning } from '@/capture/room';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Column } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { toast } from '@/components/Toaster';
 import { colors } from '@/constants/theme';
@@ -12,6 +11,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { messageOf } from '@/utils/text';
 import { type VehicleScreenProps, withVehicle } from '../withVehicle';
+import { PermissionCard } from './PermissionCard';
 import { Shooting } from './Shooting';
 
 /** Spin capture and Interior capture: the camera, or the reason why it cannot open. */
@@ -35,20 +35,10 @@ function CameraOrReason({ vehicle, route, navigation }: VehicleScreenProps<'Capt
   if (permission === null || room.isPending) return <View style={styles.opening} />;
   if (permission !== 'granted') {
     return blocked(
-      <EmptyState
-        icon="camera-off"
-        title="Camera access is off"
-        message="Lotlap needs the camera to photograph the car as you walk round it. Allow it in your settings, then come back here."
-      >
-        <Column>
-          <Button
-            label="Open settings"
-            icon="settings"
-            onPress={() => camera.openSettings().catch((error) => toast.warning(messageOf(error)))}
-          />
-          <Button label="Try again" variant="secondary" onPress={ask} />
-        </Column>
-      </EmptyState>,
+      <PermissionCard
+        onOpenSettings={() => camera.openSettings().catch((error) => toast.warning(messageOf(error)))}
+        onRetry={ask}
+      />,
     );
   }
   if (breakdown !== null) {

@@ -1,10 +1,17 @@
 import { CODE_LENGTH } from '@lotlap/domain';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { colors, radius, space, textSizes } from '@/constants/theme';
+import { usePulseStyle } from '@/hooks/usePulseStyle';
 
 type CodeBoxesProps = { value: string; busy: boolean; wrong: boolean; onChange: (digits: string) => void };
+
+function Caret() {
+  const pulse = usePulseStyle(0, 500);
+  return <Animated.View style={[styles.caret, pulse]} />;
+}
 
 /** One input lies unseen over the boxes, so that paste and autofill work as in any field. */
 export function CodeBoxes({ value, busy, wrong, onChange }: CodeBoxesProps) {
@@ -20,7 +27,7 @@ export function CodeBoxes({ value, busy, wrong, onChange }: CodeBoxesProps) {
               style={[styles.box, next && styles.next, busy && styles.busy, wrong && styles.wrong]}
             >
               {next ? (
-                <View style={styles.caret} />
+                <Caret />
               ) : (
                 <AppText size="page" weight="semibold" maxFontSizeMultiplier={1.4}>
                   {value[at]}
@@ -47,10 +54,10 @@ export function CodeBoxes({ value, busy, wrong, onChange }: CodeBoxesProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.row },
+  row: { flexDirection: 'row', gap: space.gutter },
   box: {
     flex: 1,
-    height: 54,
+    height: 50,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

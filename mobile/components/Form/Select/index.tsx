@@ -20,7 +20,7 @@ export function Select<Value>({ label, options, value, onChange }: SelectProps<V
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? 'Choose';
   return (
-    <FieldFrame focused={open}>
+    <FieldFrame focused={open} filled={Boolean(chosen)}>
       <Touchable
         aria-label={`${label}: ${shown}`}
         style={[styles.row, styles.field]}

@@ -32,7 +32,7 @@ export function TextField<Values extends FieldValues, Output>({
   const [focused, setFocused] = useState(false);
   const [labelSize, onLabelLayout] = useSize();
   return (
-    <FieldFrame focused={focused} error={error?.message} helper={helper}>
+    <FieldFrame focused={focused} filled={Boolean(value)} error={error?.message} helper={helper}>
       <TextInput
         ref={ref}
         aria-label={label}
