@@ -15,6 +15,7 @@ import type { Flow } from './field.ts';
 
 /** How far the masks' outline may be from the surface's and still be the same part of the car, in image widths. */
 const MAX_OUTLINE_GAP = 0.04;
+const OUTLINE_MARGIN = 0.01;
 /** A ray that passes this near the surface meets it, since mask errors erode the hull. In car lengths. */
 const MAX_CLEARANCE = 0.008;
 /** How far away buildings and trees are assumed to be, in car lengths. */
@@ -55,7 +56,11 @@ function alignOutlines(flow: Flow, known: Grid, [first, second]: [Grid, Grid]) {
       if (from === undefined || to === undefined || Math.abs((from + to) / 2 - end) > MAX_OUTLINE_GAP)
         continue;
       const edge = row * width + Math.floor(((from + to) / 2) * width);
-      const outside = side ? [edge, (row + 1) * width] : [row * width, edge + 1];
+      // As far out as the edge reaches in either frame. A wider band would shear the car's shadow.
+      const band = Math.ceil(width * (Math.abs(to - from) / 2 + OUTLINE_MARGIN));
+      const outside = side
+        ? [edge, Math.min(edge + band + 1, (row + 1) * width)]
+        : [Math.max(edge - band, row * width), edge + 1];
       flow.x.data.fill((to - from) / 2, ...outside);
       flow.y.data.fill(flowY, ...outside);
       known.data.fill(1, ...outside);
