@@ -31,5 +31,25 @@ export async function ensureDatabase(name: string) {
   return addressOf(name);
 }
 
+const OBJECT_IN_USE = '55006';
+const MAX_DROP_ATTEMPTS = 10;
+
+/**
+ * `with (force)` is avoided because it fails for a role that is not a superuser while autovacuum runs in the
+ * database. A plain drop cancels autovacuum itself, but waits only 5 s for other connections to close.
+ */
 export const dropDatabase = (name: string) =>
-  onServer((pool) => pool.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`));
+  onServer(async (pool) => {
+    for (let attempt = 1; ; attempt++) {
+      await pool.query(
+        'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+        [name],
+      );
+      try {
+        await pool.query(`drop database if exists ${pg.escapeIdentifier(name)}`);
+        return;
+      } catch (error) {
+        if ((error as pg.DatabaseError).code !== OBJECT_IN_USE || attempt === MAX_DROP_ATTEMPTS) throw error;
+      }
+    }
+  });
