@@ -7,10 +7,17 @@ import { fileURLToPath } from 'node:url';
 const RESTART_DELAY_MS = 1000;
 const PRODUCTION_WORKER = new URL('worker-process.ts', import.meta.url);
 
+/** These are read only when a process starts, so a worker cannot set them itself. */
+const DEFAULT_ENVIRONMENT = {
+  // sharp works on libuv's threads, of which there are otherwise four.
+  UV_THREADPOOL_SIZE: String(availableParallelism() + 4),
+  // glibc otherwise raises this threshold up to 32 MB, and then keeps freed pixel buffers in every thread's arena.
+  MALLOC_MMAP_THRESHOLD_: String(1024 * 1024),
+};
+
 /** Keeps one worker process running. A worker ends itself when it loses the database, and a new one takes over. */
 export function superviseWorker(entry = PRODUCTION_WORKER, environment = process.env) {
-  // sharp works on libuv's threads, of which there are otherwise four.
-  const env = { UV_THREADPOOL_SIZE: String(availableParallelism() + 4), ...environment };
+  const env = { ...DEFAULT_ENVIRONMENT, ...environment };
   let child: ChildProcess | undefined;
   let stopping = false;
 
