@@ -2,7 +2,7 @@ import { until } from '@lotlap/dev/client';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { SIDEWAYS } from './phone.ts';
-import { appSuite } from './suite.ts';
+import { appSuite, POLL_OPTIONS } from './suite.ts';
 
 const suite = appSuite({ worker: false });
 
@@ -67,7 +67,7 @@ test('acceptance check 5, offline queue: 36 frames shot offline upload later, an
   await phone.context.setOffline(false);
   await phone.see(/^36 of 36 uploaded/);
   expect(await phone.button(/^Frame \d+: Done/).count()).toBe(36);
-  expect(await phone.text('Offline — uploads will resume').count()).toBe(0);
+  await phone.text('Offline — uploads will resume').waitFor({ state: 'detached' });
   expect(await stored()).toMatchObject({ status: 'captured', photoCount: 36 });
 });
 
@@ -99,7 +99,7 @@ test('acceptance check 11, camera denied: the explanation and the settings link 
   await phone.button('Shoot spin').click();
   await phone.see(/Lotlap needs the camera/);
   await phone.button('Open settings').click();
-  expect(await phone.page.getByRole('alert').innerText()).toContain('site settings');
+  await expect.poll(phone.getAlertLog, POLL_OPTIONS).toContain('site settings');
 });
 
 test('an imported lap is ordered 1, 2 … 10, starts at the chosen nose and follows the chosen direction', async () => {

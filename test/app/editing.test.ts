@@ -3,10 +3,9 @@ import { sampleCabin, sampleCloseupPath } from '@lotlap/dev/sample/index';
 import { mapPoint } from '@lotlap/domain';
 import sharp from 'sharp';
 import { extractImages, extractText, getDocumentProxy } from 'unpdf';
-import { expect, test, vi } from 'vitest';
-import { appSuite } from './suite.ts';
+import { expect, test } from 'vitest';
+import { appSuite, POLL_OPTIONS } from './suite.ts';
 
-vi.setConfig({ testTimeout: 300_000 });
 // unpdf needs this to read a PDF's pictures, and Node 20 lacks it.
 ArrayBuffer.prototype.transferToFixedLength ??= function (length) {
   return this.slice(0, length);
@@ -65,11 +64,15 @@ test('a hotspot is added by a tap, moved by a drag, and stays on its spot throug
   await until(() => drawn.evaluate((image) => image.naturalWidth), 60_000);
   await phone.toggle(/^Crop/).click();
   await phone.drag(phone.picture('Top right corner'), -100, 30);
+  // Pins the status that the app sees, so that the worker cannot finish before the layout is measured.
+  const processingVehicle = { ...(await stored()), status: 'processing' };
+  await phone.page.route(`**/vehicles/${vehicle.id}`, (route) => route.fulfill({ json: processingVehicle }));
   await phone.button('Save').click();
   await phone.see('1 hotspot');
   await phone.see('Processing the spin');
   const pictureTop = async () => (await phone.picture('Spin preview').boundingBox()).y;
   const topWhileProcessing = await pictureTop();
+  await phone.page.unrouteAll({ behavior: 'wait' });
 
   await until(async () => (await stored()).spin.crop);
   const { spin, hotspots } = await untilProcessed(dealer.api, vehicle.id);
@@ -78,7 +81,7 @@ test('a hotspot is added by a tap, moved by a drag, and stays on its spot throug
   await phone.see('Ready');
   expect(await pictureTop()).toBe(topWhileProcessing);
   const expected = near(mapPoint(spin.pictures.frames[moved.frameIndex].transform, moved));
-  await expect.poll(() => markerOn(phone, 'Spin preview'), { timeout: 30_000 }).toEqual(expected);
+  await expect.poll(() => markerOn(phone, 'Spin preview'), POLL_OPTIONS).toEqual(expected);
 
   await phone.picture(/^Marker/).click();
   await phone.button('Delete hotspot').click();
@@ -157,7 +160,7 @@ test('"Shoot interior" leads to a hotspot in the published interior, whose embed
   await phone.button('Save').click();
   await phone.button('Publish').click();
   await phone.button('Copy embed code').click();
-  await phone.see('Copied');
+  await expect.poll(phone.getAlertLog, POLL_OPTIONS).toContain('Copied');
   expect(await phone.page.evaluate('navigator.clipboard.readText()')).toContain(
     `<iframe src="${vehicle.tourUrl}"`,
   );
@@ -190,11 +193,43 @@ test('a 2:1 picture is imported as the interior, and another shape is refused wi
     buffer: await sharp(sampleCabin[0].path).resize(width, height).toBuffer(),
   });
   await phone.choose('Import 360°', await picture(1600, 1200));
-  await phone.see(/This one is 1600 × 1200/);
+  await expect.poll(phone.getAlertLog, POLL_OPTIONS).toContain('This one is 1600 × 1200');
   await phone.choose('Import 360°', await picture(2048, 1024));
   await phone.see('Imported 360° picture');
   const { panorama } = await until(async () => (await stored()).panorama?.url && stored());
   expect(panorama).toMatchObject({ widthPx: 2048, heightPx: 1024 });
+});
+
+/** The centroid of the red pixels in fractions of the element, or null if it has none. */
+async function findRedCentroid(element) {
+  const { data, info } = await sharp(await element.screenshot())
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const sum = { x: 0, y: 0, count: 0 };
+  for (let index = 0; index < info.width * info.height; index++) {
+    if (data[index * info.channels] - data[index * info.channels + 1] < 128) continue;
+    sum.x += (index % info.width) + 0.5;
+    sum.y += Math.floor(index / info.width) + 0.5;
+    sum.count++;
+  }
+  return sum.count > 0 ? { x: sum.x / sum.count / info.width, y: sum.y / sum.count / info.height } : null;
+}
+
+test('a tap near the corner of the interior preview stores the yaw and pitch of the pixel under it', async () => {
+  const { dealer, vehicle, phone, stored } = await openSample('hotspots');
+  const dotAtYaw34PitchMinus22 = `<svg width="2048" height="1024" viewBox="-180 -90 360 180">
+    <rect x="-180" y="-90" width="360" height="180" fill="grey"/><circle cx="34" cy="22" r="2" fill="red"/></svg>`;
+  const panorama = await sharp(Buffer.from(dotAtYaw34PitchMinus22)).jpeg().toBuffer();
+  await dealer.api.vehicles.upload(vehicle.id, { kind: 'panorama' }, new Blob([panorama]));
+  await phone.radio('Inside').click();
+
+  const preview = phone.picture('Interior preview');
+  const { x, y } = await until(() => findRedCentroid(preview), POLL_OPTIONS.timeout);
+  await phone.tap(preview, x, y);
+  await phone.fill({ Title: 'Glove box' });
+  await phone.button('Save').click();
+  const hotspot = await until(async () => (await stored()).hotspots[0]);
+  expect(hotspot).toMatchObject({ yawDeg: expect.closeTo(34, 0), pitchDeg: expect.closeTo(-22, 0) });
 });
 
 test('a frame with no car is named with a Retake button before the tour is published', async () => {

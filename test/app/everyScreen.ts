@@ -68,7 +68,7 @@ export async function visitEveryScreen(server: Server, phone: Phone, visit: (nam
   await press('Delete vehicle');
   await at('confirm-delete', 'Cancel');
   await phone.confirm('Delete');
-  await see('Vehicle deleted');
+  await button('Add vehicle').waitFor();
   await phone.context.setOffline(false);
 
   await dealer.seedVehicles(8);

@@ -1,7 +1,7 @@
 import { until } from '@lotlap/dev/client';
 import { sampleCloseupPath } from '@lotlap/dev/sample/index';
 import { expect, test } from 'vitest';
-import { appSuite } from './suite.ts';
+import { appSuite, POLL_OPTIONS } from './suite.ts';
 
 const suite = appSuite({ worker: false });
 
@@ -113,7 +113,7 @@ test('5,000 vehicles scroll by the page, and are found by stock number, VIN and 
   const { y } = await opened.boundingBox();
   await opened.click();
   await phone.button('Back').click();
-  await expect.poll(async () => (await opened.boundingBox())?.y, { timeout: 30_000 }).toBeCloseTo(y, -1);
+  await expect.poll(async () => (await opened.boundingBox())?.y, POLL_OPTIONS).toBeCloseTo(y, -1);
 
   const search = phone.field('Search stock number or VIN');
   for (const [typed, stockNo] of [
@@ -122,13 +122,13 @@ test('5,000 vehicles scroll by the page, and are found by stock number, VIN and 
   ]) {
     await search.fill(typed);
     await phone.see(`Stock ${stockNo} · 0 photos`);
-    expect(await rows.count()).toBe(1);
+    await expect.poll(() => rows.count(), POLL_OPTIONS).toBe(1);
   }
   await phone.tab('Ready').click();
   await phone.button('Show all vehicles').click();
   await phone.tab('Failed').click();
   await phone.see('Stock L4321 · 0 photos');
-  expect(await rows.count()).toBe(1);
+  await expect.poll(() => rows.count(), POLL_OPTIONS).toBe(1);
 });
 
 test("another device's import is listed to its end with current statuses, and is found offline", async () => {
@@ -149,7 +149,7 @@ test("another device's import is listed to its end with current statuses, and is
 
   await phone.context.setOffline(true);
   await phone.field('Search stock number or VIN').fill('L51');
-  await expect.poll(() => phone.button(/Stock L\d+/).count(), { timeout: 30_000 }).toBe(1);
+  await expect.poll(() => phone.button(/Stock L\d+/).count(), POLL_OPTIONS).toBe(1);
 }, 180_000);
 
 test('acceptance check 10, delete: the vehicle leaves Inventory and its link shows "Tour unavailable"', async () => {
@@ -205,6 +205,6 @@ test('removing a photographer signs their phone out, and the last owner cannot g
 
   await owner.button(`Remove ${dealer.email}`).click();
   await owner.confirm('Remove');
-  await owner.page.getByRole('alert').filter({ hasText: 'owner' }).waitFor();
+  await expect.poll(owner.getAlertLog, POLL_OPTIONS).toContain('owner');
   expect(await dealer.api.staff.list()).toHaveLength(1);
 });

@@ -42,6 +42,14 @@ const SCENE_CAMERA = `{
   };
 }`;
 
+/** Records every alert's text, because a toast can expire before a slow test looks for it. */
+const ALERT_RECORDER = `{
+  window.alertTexts = new Set();
+  new MutationObserver(() => {
+    for (const alert of document.querySelectorAll('[role=alert]')) alertTexts.add(alert.textContent);
+  }).observe(document, { childList: true, characterData: true, subtree: true });
+}`;
+
 type PhoneOptions = BrowserContextOptions & {
   /** Defaults to Chromium's test pattern. A `scene` camera shows what `show` gives it. */
   camera?: 'pattern' | 'scene' | 'denied';
@@ -67,6 +75,7 @@ export async function openPhone(
   const page = await context.newPage();
   const errors: Error[] = [];
   page.on('pageerror', (error) => errors.push(error));
+  await page.addInitScript(ALERT_RECORDER);
   if (camera === 'scene') await page.addInitScript(SCENE_CAMERA);
 
   const devtools = await context.newCDPSession(page);
@@ -111,6 +120,8 @@ export async function openPhone(
     see,
     captured,
     askForCode,
+    /** Every alert and toast since the page loaded, one on each line. */
+    getAlertLog: () => page.evaluate<string>(`[...alertTexts].join('\\n')`),
     tab: role('tab'),
     radio: role('radio'),
     toggle: role('switch'),

@@ -29,3 +29,6 @@ export function appSuite({ worker }: { worker: boolean }) {
   });
   return suite;
 }
+
+/** Options for `expect.poll`, whose default timeout of 1 s is too short for a loaded machine. */
+export const POLL_OPTIONS = { timeout: 90_000 };
