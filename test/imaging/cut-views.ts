@@ -3,7 +3,13 @@ import { type Band, pointOfDirection } from '@lotlap/domain/panorama';
 import type { CabinFrame } from '@lotlap/imaging/panorama';
 import { Matrix, solve } from 'ml-matrix';
 import sharp from 'sharp';
-import { axesOf, type Camera, focalOf, rayThrough, rayTo } from '../../imaging/src/panorama/camera.ts';
+import {
+  getAxes,
+  type Camera,
+  getFocalLength,
+  unprojectPoint,
+  getDirection,
+} from '../../imaging/src/panorama/camera.ts';
 import { median, quantile, times } from '../../imaging/src/raster/numbers.ts';
 import {
   fromRgb,
@@ -17,10 +23,10 @@ import { seededErrors } from './chance.ts';
 
 function photograph(sphere: Rgb, camera: Camera, stops: number, height: number): Rgb {
   const width = (height * 3) / 4;
-  const axes = axesOf(camera);
+  const axes = getAxes(camera);
   const colours = new Float32Array(3 * width * height);
   for (let i = 0; i < width * height; i++) {
-    const ray = rayThrough(axes, {
+    const ray = unprojectPoint(axes, {
       x: ((i % width) + 0.5 - width / 2) / height,
       y: (Math.floor(i / width) + 0.5) / height - 0.5,
     });
@@ -41,7 +47,7 @@ function photograph(sphere: Rgb, camera: Camera, stops: number, height: number):
 export async function cutViews(source: Buffer, seed: string, heightPx: number) {
   const error = seededErrors(seed);
   const sphere = await toRgb(sharp(source).removeAlpha());
-  const focal = focalOf(69 + error(5));
+  const focal = getFocalLength(69 + error(5));
   const frames: CabinFrame[] = [];
   for (let i = 0; i < 12; i++) {
     const camera = { yaw: i && 30 * i + error(3), pitch: error(3), roll: error(3), focal };
@@ -69,30 +75,43 @@ async function patchReader(picture: Buffer) {
     ),
   );
   return (yaw: number, below: number) => {
-    const values = PATCH.map(({ x, y }) =>
-      samplePlane(grey, (yaw + x + 180) * DENSITY, (below + y + 90) * DENSITY),
-    );
-    const mean = values.reduce((sum, value) => sum + value) / values.length;
-    const length = Math.sqrt(values.reduce((sum, value) => sum + (value - mean) ** 2, 1e-9));
-    return { contrast: length / 21, values: values.map((value) => (value - mean) / length) };
+    const values = new Array<number>(PATCH.length);
+    let sum = 0;
+    let squares = 0;
+    for (let i = 0; i < PATCH.length; i++) {
+      const value = samplePlane(
+        grey,
+        (yaw + PATCH[i]!.x + 180) * DENSITY,
+        (below + PATCH[i]!.y + 90) * DENSITY,
+      );
+      values[i] = value;
+      sum += value;
+      squares += value * value;
+    }
+    const mean = sum / PATCH.length;
+    return { values, mean, contrast: Math.sqrt(squares / PATCH.length - mean * mean + 1e-6) };
   };
 }
 type Patch = ReturnType<Awaited<ReturnType<typeof patchReader>>>;
 
-const likeness = (a: Patch, b: Patch) => a.values.reduce((sum, value, i) => sum + value * b.values[i]!, 0);
+function correlatePatches(a: Patch, b: Patch) {
+  let products = 0;
+  for (let i = 0; i < PATCH.length; i++) products += a.values[i]! * b.values[i]!;
+  return (products / PATCH.length - a.mean * b.mean) / (a.contrast * b.contrast);
+}
 
 /** How far the source's corners have moved in a stitched picture, in degrees, after one overall rotation. */
-export async function positionError(source: Buffer, stitched: { data: Buffer; band: Band }) {
+export async function positionError(source: Buffer, stitched: { data: Buffer; band: Band }, spacingDeg = 6) {
   const [truth, result] = await Promise.all([patchReader(source), patchReader(stitched.data)]);
   const moves: { effects: number[][]; move: number[] }[] = [];
-  for (let y = 5 - stitched.band.topDeg; y < -5 - stitched.band.bottomDeg; y += 6) {
-    for (let x = -174; x <= 174; x += 6) {
+  for (let y = 5 - stitched.band.topDeg; y < -5 - stitched.band.bottomDeg; y += spacingDeg) {
+    for (let x = -174; x <= 174; x += spacingDeg) {
       const patch = truth(x, y);
       const slides = times(8, (k) =>
-        likeness(patch, truth(x + Math.cos((k * Math.PI) / 8), y + Math.sin((k * Math.PI) / 8))),
+        correlatePatches(patch, truth(x + Math.cos((k * Math.PI) / 8), y + Math.sin((k * Math.PI) / 8))),
       );
       if (patch.contrast < 3 || Math.max(...slides) > 0.93) continue;
-      let best = { x: 0, y: 0, likeness: -1 };
+      let best = { x: 0, y: 0, correlation: -1 };
       for (const [step, reach] of [
         [0.3, 7],
         [0.1, 2],
@@ -105,12 +124,12 @@ export async function positionError(source: Buffer, stitched: { data: Buffer; ba
             x: around.x + ((k % side) - reach) * step,
             y: around.y + (Math.floor(k / side) - reach) * step,
           };
-          const found = likeness(patch, result(x + move.x, y + move.y));
-          if (found > best.likeness) best = { ...move, likeness: found };
+          const found = correlatePatches(patch, result(x + move.x, y + move.y));
+          if (found > best.correlation) best = { ...move, correlation: found };
         }
       }
       // A small rotation moves a place east by its part along south, and south by its part along west.
-      const effects = [rayTo({ x, y: y + 90 }), rayTo({ x: x - 90, y: 0 })];
+      const effects = [getDirection({ x, y: y + 90 }), getDirection({ x: x - 90, y: 0 })];
       moves.push({ effects, move: [best.x * effects[0]![1], best.y] });
     }
   }

@@ -8,6 +8,8 @@ import { toRgb } from '../../imaging/src/raster/picture.ts';
 import { seededErrors } from './chance.ts';
 import { cutViews, positionError } from './cut-views.ts';
 
+const SAMPLE_SPACING_DEG = 11;
+
 const cabin = await Promise.all(
   sampleCabin.map(async ({ path, sensor }) => ({
     ...sensor,
@@ -36,7 +38,7 @@ const views = await cutViews(room, 'views', 480);
 test('puts a room back together despite sensor errors, an unknown lens and uneven exposure', async () => {
   const { picture, unplaced } = await stitchPanorama(views);
   expect(unplaced).toEqual([]);
-  const { medianDeg, tiltDeg, places } = await positionError(room, picture);
+  const { medianDeg, tiltDeg, places } = await positionError(room, picture, SAMPLE_SPACING_DEG);
   expect(places).toBeGreaterThan(50);
   expect(medianDeg).toBeLessThan(0.15);
   expect(tiltDeg).toBeLessThan(1.5);
@@ -55,7 +57,7 @@ test('needs no sensor, even when the photographer turned left', async () => {
     rollDeg: null,
   }));
   const { picture } = await stitchPanorama(manual);
-  expect((await positionError(room, picture)).medianDeg).toBeLessThan(0.15);
+  expect((await positionError(room, picture, SAMPLE_SPACING_DEG)).medianDeg).toBeLessThan(0.15);
 });
 
 test('closes the circle of a cabin shot with a wandering hand, with picture throughout its band', async () => {

@@ -9,7 +9,7 @@ export type Vector = [number, number, number];
 type Axes = { right: Vector; down: Vector; ahead: Vector; focal: number };
 
 /** A place on the sphere in degrees: x is the yaw, and y the angle below the horizon. */
-export type Place = Point;
+export type SpherePoint = Point;
 
 export const dot = (a: Vector, b: Vector) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 
@@ -19,31 +19,31 @@ const blend = (a: Vector, p: number, b: Vector, q: number): Vector => [
   a[2] * p + b[2] * q,
 ];
 
-export function rayTo({ x, y }: Place): Vector {
+export function getDirection({ x, y }: SpherePoint): Vector {
   const level = Math.cos(toRadians(y));
   return [Math.sin(toRadians(x)) * level, Math.sin(toRadians(y)), Math.cos(toRadians(x)) * level];
 }
 
-export function axesOf({ yaw, pitch, roll, focal }: Camera): Axes {
-  const [right, down] = [rayTo({ x: yaw + 90, y: 0 }), rayTo({ x: yaw, y: 90 - pitch })];
+export function getAxes({ yaw, pitch, roll, focal }: Camera): Axes {
+  const [right, down] = [getDirection({ x: yaw + 90, y: 0 }), getDirection({ x: yaw, y: 90 - pitch })];
   const [cos, sin] = [Math.cos(toRadians(roll)), Math.sin(toRadians(roll))];
   return {
     right: blend(right, cos, down, sin),
     down: blend(down, cos, right, -sin),
-    ahead: rayTo({ x: yaw, y: -pitch }),
+    ahead: getDirection({ x: yaw, y: -pitch }),
     focal,
   };
 }
 
 /** Where a ray meets the photo, from its centre, as shares of its long side. */
-export function spotOf({ right, down, ahead, focal }: Axes, ray: Vector): Point {
+export function projectRay({ right, down, ahead, focal }: Axes, ray: Vector): Point {
   const zoom = focal / Math.max(dot(ray, ahead), 1e-6);
   return { x: dot(ray, right) * zoom, y: dot(ray, down) * zoom };
 }
 
-export function rayThrough({ right, down, ahead, focal }: Axes, { x, y }: Point) {
+export function unprojectPoint({ right, down, ahead, focal }: Axes, { x, y }: Point) {
   const length = Math.sqrt(x * x + y * y + focal * focal);
   return blend(blend(right, x, down, y), 1 / length, ahead, focal / length);
 }
 
-export const focalOf = (longSideDeg: number) => 0.5 / Math.tan(toRadians(longSideDeg / 2));
+export const getFocalLength = (longSideDeg: number) => 0.5 / Math.tan(toRadians(longSideDeg / 2));

@@ -1,40 +1,46 @@
 import type { Point } from '@lotlap/domain/geometry';
-import { axesOf, type Camera, type Place, rayTo, spotOf } from './camera.ts';
-import { type Grey, reachOf, type Sketch, viewOf } from './view.ts';
+import { getAxes, type Camera, type SpherePoint, getDirection, projectRay } from './camera.ts';
+import { type Grey, getHalfAngles, type PosedPyramid, renderView } from './view.ts';
 
 /** One thing seen at spot `a` of one photo and spot `b` of the next. */
 export type Match = {
   a: Point;
   b: Point;
-  /** How well it is pinned across, down and diagonally. A straight edge pins only one direction. */
-  grip: { xx: number; yy: number; xy: number };
+  /** The information matrix of its position. A straight edge constrains only one direction. */
+  information: { xx: number; yy: number; xy: number };
 };
 
 /** Pixels a degree, from the search to the final fit. */
 const DENSITIES = [2, 4, 8];
 const PATCH_RADIUS = 6;
 const SPACING_DEG = 2;
-const MIN_LIKENESS = 0.8;
+const MIN_CORRELATION = 0.8;
 /** Of a patch's brightness, below which it is noise on a blank surface. */
 const MIN_VARIANCE = 1.5;
 const PATCH_AREA = (2 * PATCH_RADIUS + 1) ** 2;
 
-export const matchOf = (a: Camera, inA: Place, b: Camera, inB: Place, grip: Match['grip']): Match => ({
-  a: spotOf(axesOf(a), rayTo(inA)),
-  b: spotOf(axesOf(b), rayTo(inB)),
-  grip,
+export const makeMatch = (
+  a: Camera,
+  inA: SpherePoint,
+  b: Camera,
+  inB: SpherePoint,
+  information: Match['information'],
+): Match => ({
+  a: projectRay(getAxes(a), getDirection(inA)),
+  b: projectRay(getAxes(b), getDirection(inB)),
+  information,
 });
 
-/** The product of two moves, counting only the directions that a match pins. */
-export const gripped = ({ xx, yy, xy }: Match['grip'], p: Point, q: Point) =>
+/** The dot product of two displacements, weighted by a match's information matrix. */
+export const getWeightedProduct = ({ xx, yy, xy }: Match['information'], p: Point, q: Point) =>
   xx * p.x * q.x + yy * p.y * q.y + xy * (p.x * q.y + p.y * q.x);
 
-const holdsPatch = ({ width, height }: Grey, x: number, y: number) =>
+const containsPatch = ({ width, height }: Grey, x: number, y: number) =>
   x > PATCH_RADIUS && y > PATCH_RADIUS && x < width - PATCH_RADIUS - 1 && y < height - PATCH_RADIUS - 1;
 
 /** Normalised correlation, or NaN for a patch that is blank or leaves its photo. */
 function correlate(a: Grey, ax: number, ay: number, b: Grey, bx: number, by: number) {
-  if (!holdsPatch(a, ax, ay) || !holdsPatch(b, bx, by)) return NaN;
+  if (!containsPatch(a, ax, ay) || !containsPatch(b, bx, by)) return NaN;
   let sumA = 0,
     sumB = 0,
     aa = 0,
@@ -58,25 +64,25 @@ function correlate(a: Grey, ax: number, ay: number, b: Grey, bx: number, by: num
     : NaN;
 }
 
-function search(a: Grey, b: Grey, at: Point, around: Point, range: number): Point & { likeness: number } {
+function search(a: Grey, b: Grey, at: Point, around: Point, range: number): Point & { correlation: number } {
   // A wide search tries the black squares of a chessboard, and then the white ones beside the best.
   const stride = range > 2 ? 2 : 1;
-  let best = { ...around, likeness: -1 };
+  let best = { ...around, correlation: -1 };
   for (let y = around.y - range; y <= around.y + range; y++) {
     for (let x = around.x - range + (y & (stride - 1)); x <= around.x + range; x += stride) {
       // The small charge for distance keeps a patch from sliding along a straight edge.
-      const likeness =
+      const correlation =
         correlate(a, at.x, at.y, b, at.x + x, at.y + y) -
         0.004 * Math.sqrt((x - around.x) ** 2 + (y - around.y) ** 2);
-      if (likeness > best.likeness) best = { x, y, likeness };
+      if (correlation > best.correlation) best = { x, y, correlation };
     }
   }
   return stride > 1 ? search(a, b, at, best, 1) : best;
 }
 
-/** Follows one place from coarse to fine, and fits a quadric to the peak for its exact place and its grip. */
-function track(views: Grey[][], place: Place, rangeDeg: number) {
-  let [at, move] = [place, { x: 0, y: 0, likeness: 1 }];
+/** Follows one place from coarse to fine, and fits a quadric to the peak for its exact position and its information. */
+function track(views: Grey[][], place: SpherePoint, rangeDeg: number) {
+  let [at, move] = [place, { x: 0, y: 0, correlation: 1 }];
   for (const [level, density] of DENSITIES.entries()) {
     at = { x: Math.floor(place.x * density), y: Math.floor(place.y * density) };
     move = search(
@@ -86,7 +92,7 @@ function track(views: Grey[][], place: Place, rangeDeg: number) {
       { x: 2 * move.x, y: 2 * move.y },
       level ? 2 : rangeDeg * density,
     );
-    if (move.likeness < 0.6) return null;
+    if (move.correlation < 0.6) return null;
   }
   const [a, b] = views.at(-1)!;
   const near = (x: number, y: number) => correlate(a!, at.x, at.y, b!, at.x + move.x + x, at.y + move.y + y);
@@ -99,25 +105,25 @@ function track(views: Grey[][], place: Place, rangeDeg: number) {
     x: (yy * (right - left) - xy * (below - above)) / det,
     y: (xx * (below - above) - xy * (right - left)) / det,
   };
-  if (!(peak > MIN_LIKENESS && xx > 0 && Math.hypot(rest.x, rest.y) < 2)) return null;
+  if (!(peak > MIN_CORRELATION && xx > 0 && Math.hypot(rest.x, rest.y) < 2)) return null;
   const total = xx + yy;
   return {
     at,
     to: { x: at.x + move.x + rest.x, y: at.y + move.y + rest.y },
-    grip: { xx: xx / total, yy: yy / total, xy: xy / total },
+    information: { xx: xx / total, yy: yy / total, xy: xy / total },
   };
 }
 
 /** A long move must be found from the other side too, since one line of a door frame looks like the next. */
 function isMutual(
   views: Grey[][],
-  { at, to, grip }: NonNullable<ReturnType<typeof track>>,
+  { at, to, information }: NonNullable<ReturnType<typeof track>>,
   rangeDeg: number,
 ) {
   const finest = DENSITIES.at(-1)!;
   const isNear = (point: Point, degrees: number) => {
     const apart = { x: point.x - at.x, y: point.y - at.y };
-    return gripped(grip, apart, apart) < (degrees * finest) ** 2;
+    return getWeightedProduct(information, apart, apart) < (degrees * finest) ** 2;
   };
   if (isNear(to, 0.7)) return true;
   // Near a photo's side, the search could not try the likeliest place of all: where the cameras put it.
@@ -137,8 +143,8 @@ function isMutual(
 }
 
 /** What two neighbours both show, within `rangeDeg` of where their cameras put it, and how many places had detail. */
-export function matchPair(a: Sketch, b: Sketch, rangeDeg: number) {
-  const [reachA, reachB] = [a, b].map(({ pyramid, camera }) => reachOf(pyramid[0]!, camera.focal));
+export function matchPair(a: PosedPyramid, b: PosedPyramid, rangeDeg: number) {
+  const [reachA, reachB] = [a, b].map(({ pyramid, camera }) => getHalfAngles(pyramid[0]!, camera.focal));
   const x = b.camera.yaw - reachB!.across - rangeDeg - 4;
   const y = -reachA!.down - a.camera.pitch;
   const window = {
@@ -147,9 +153,12 @@ export function matchPair(a: Sketch, b: Sketch, rangeDeg: number) {
     width: Math.max(1, a.camera.yaw + reachA!.across + rangeDeg + 4 - x),
     height: 2 * reachA!.down,
   };
-  const views = DENSITIES.map((density) => [a, b].map((sketch) => viewOf(sketch, window, density)));
+  const views = DENSITIES.map((density) => [a, b].map((frame) => renderView(frame, window, density)));
   const finest = DENSITIES.at(-1)!;
-  const placeOf = (pixel: Point) => ({ x: x + (pixel.x + 0.5) / finest, y: y + (pixel.y + 0.5) / finest });
+  const toSpherePoint = (pixel: Point) => ({
+    x: x + (pixel.x + 0.5) / finest,
+    y: y + (pixel.y + 0.5) / finest,
+  });
   const matches: Match[] = [];
   let detailed = 0;
   for (let down = 0; down < window.height; down += SPACING_DEG) {
@@ -159,7 +168,9 @@ export function matchPair(a: Sketch, b: Sketch, rangeDeg: number) {
       if (inA && inB) detailed++;
       const found = inA && track(views, { x: across, y: down }, rangeDeg);
       if (found && isMutual(views, found, rangeDeg)) {
-        matches.push(matchOf(a.camera, placeOf(found.at), b.camera, placeOf(found.to), found.grip));
+        matches.push(
+          makeMatch(a.camera, toSpherePoint(found.at), b.camera, toSpherePoint(found.to), found.information),
+        );
       }
     }
   }

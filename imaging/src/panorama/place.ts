@@ -2,8 +2,8 @@ import { wrap } from '@lotlap/domain/angles';
 import { mean, median } from '../raster/numbers.ts';
 import type { Rgb } from '../raster/picture.ts';
 import { threaded } from '../threads/index.ts';
-import { type Camera, focalOf } from './camera.ts';
-import { matchOf } from './match.ts';
+import { type Camera, getFocalLength } from './camera.ts';
+import { makeMatch } from './match.ts';
 import type { Step } from './rough.ts';
 import type { Grey } from './view.ts';
 
@@ -15,22 +15,22 @@ type Loaded = Angles & { picture: Rgb; pyramid: Grey[] };
 
 /** Across the long side, from a narrow main lens to an ultra-wide one. Closing the circle does the rest. */
 const LENS_GUESSES_DEG = [58, 68, 80, 94, 108];
-const SENSED_DOUBT_DEG = 2;
-const MANUAL_DOUBT_DEG = 7;
-const MIN_LIKENESS = 0.25;
+const SENSED_DEVIATION_DEG = 2;
+const MANUAL_DEVIATION_DEG = 7;
+const MIN_CORRELATION = 0.25;
 /** The second search starts from better cameras, and so finds what the first had out of reach. */
 const SEARCH_RANGES_DEG = [4, 6];
 const ROUGH_ERROR_DEG = 1.5;
 const MATCH_ERROR_DEG = 0.03;
 
 /** The one after, with a whole turn added where the ring closes. */
-export function nextOf<Item extends { camera: Camera }>(ring: Item[], index: number): Item {
+export function getNext<Item extends { camera: Camera }>(ring: Item[], index: number): Item {
   const first = ring[0]!;
   return ring[index + 1] ?? { ...first, camera: { ...first.camera, yaw: first.camera.yaw + 360 } };
 }
 
 /** The frames from left to right, starting with the first, as their reported angles put them. */
-function ringOf(frames: Loaded[], focal: number, direction: number) {
+function buildRing(frames: Loaded[], focal: number, direction: number) {
   const usualPitch = median(frames.flatMap(({ pitchDeg }) => pitchDeg ?? [])) || 0;
   return frames
     .map(({ picture, pyramid, headingDeg, pitchDeg, rollDeg }, index) => {
@@ -41,29 +41,29 @@ function ringOf(frames: Loaded[], focal: number, direction: number) {
     .sort((a, b) => a.camera.yaw - b.camera.yaw);
 }
 
-async function bestGuess(frames: Loaded[]) {
+async function findBestGuess(frames: Loaded[]) {
   const directions = frames.some(({ pitchDeg }) => pitchDeg !== null) ? [1] : [1, -1];
   const rings = directions.flatMap((direction) =>
-    LENS_GUESSES_DEG.map((lens) => ringOf(frames, focalOf(lens), direction)),
+    LENS_GUESSES_DEG.map((lens) => buildRing(frames, getFocalLength(lens), direction)),
   );
   const guesses = await Promise.all(
     rings.map(async (ring) => {
-      const rough = await steps.roughSteps(
+      const rough = await steps.estimateSteps(
         ring,
-        ring.map(({ camera }, i) => nextOf(ring, i).camera.yaw - camera.yaw),
+        ring.map(({ camera }, i) => getNext(ring, i).camera.yaw - camera.yaw),
       );
       // Any lens lets neighbours overlap, but only the right one brings the steps to a whole turn.
       const shortfall = Math.abs(1 - (mean(rough.map(({ x }) => x)) * ring.length) / 360);
-      return { ring, rough, score: mean(rough.map(({ likeness }) => likeness)) - shortfall / 2 };
+      return { ring, rough, score: mean(rough.map(({ correlation }) => correlation)) - shortfall / 2 };
     }),
   );
   return guesses.reduce((best, guess) => (guess.score > best.score ? guess : best));
 }
 
-const roughMatches = (a: Camera, b: Camera, step: Step) =>
-  (step.likeness < MIN_LIKENESS ? [] : [-20, 0, 20]).map((below) => {
+const makeRoughMatches = (a: Camera, b: Camera, step: Step) =>
+  (step.correlation < MIN_CORRELATION ? [] : [-20, 0, 20]).map((below) => {
     const y = below - a.pitch;
-    return matchOf(
+    return makeMatch(
       a,
       { x: a.yaw + step.x / 2, y },
       b,
@@ -74,21 +74,21 @@ const roughMatches = (a: Camera, b: Camera, step: Step) =>
 
 /** Where each frame looks, from left to right, each with its link to the next. The first looks at yaw 0. */
 export async function placeFrames(frames: Loaded[]) {
-  const guess = await bestGuess(frames);
+  const guess = await findBestGuess(frames);
   let { ring } = guess;
-  const hints = ring.map(({ camera, isSensed }) => ({
+  const priors = ring.map(({ camera, isSensed }) => ({
     camera,
-    doubt: isSensed ? SENSED_DOUBT_DEG : MANUAL_DOUBT_DEG,
+    deviation: isSensed ? SENSED_DEVIATION_DEG : MANUAL_DEVIATION_DEG,
   }));
   let links = guess.rough.map((step, i) => ({
-    matches: roughMatches(ring[i]!.camera, nextOf(ring, i).camera, step),
+    matches: makeRoughMatches(ring[i]!.camera, getNext(ring, i).camera, step),
     clashes: false,
   }));
 
-  const settle = async (errorDeg: number) => {
-    const cameras = await steps.adjust(
+  const adjustRing = async (errorDeg: number) => {
+    const cameras = await steps.adjustCameras(
       ring.map(({ camera }) => camera),
-      hints,
+      priors,
       links.map(({ matches }) => matches),
       errorDeg,
     );
@@ -97,10 +97,10 @@ export async function placeFrames(frames: Loaded[]) {
       camera: { ...cameras[i]!, yaw: cameras[i]!.yaw - cameras[0]!.yaw },
     }));
   };
-  await settle(ROUGH_ERROR_DEG);
+  await adjustRing(ROUGH_ERROR_DEG);
   for (const range of SEARCH_RANGES_DEG) {
-    links = await Promise.all(ring.map((frame, i) => steps.linkPair(frame, nextOf(ring, i), range)));
-    await settle(MATCH_ERROR_DEG);
+    links = await Promise.all(ring.map((frame, i) => steps.linkPair(frame, getNext(ring, i), range)));
+    await adjustRing(MATCH_ERROR_DEG);
   }
   return ring.map((frame, i) => ({ ...frame, ...links[i]! }));
 }

@@ -4,8 +4,8 @@ import type { Band } from '@lotlap/domain/panorama';
 import { times } from '../raster/numbers.ts';
 import { blurred, type Rgb, samplePlane } from '../raster/picture.ts';
 import { toneTable } from '../raster/tone.ts';
-import { type Seam, SEAM_DENSITY } from './seam.ts';
-import { rowReader, type Sector } from './sector.ts';
+import type { Seam } from './seam.ts';
+import { createRowReader, SEAM_DENSITY } from './sector.ts';
 
 // Three bands, in degrees from the seam. Detail changes over at once, so that nothing is doubled; a local
 // step in colour is spread a little further, and a broad one all the way to the photo's middle.
@@ -13,13 +13,14 @@ const FEATHER = 0.2;
 const LOCAL_REACH = 3;
 
 /** Paints a sector's share of the band. Sectors share no pixel, so threads may paint one canvas together. */
-export function paintSector(canvas: Rgb, sector: Sector, seam: Seam, gains: number[][], band: Band) {
+export function paintSector(canvas: Rgb, seam: Seam, gains: number[][], band: Band) {
+  const { sector } = seam;
   const { window } = sector;
   const density = canvas.width / 360;
   const columnOf = (yaw: number) => Math.round((yaw + 180) * density);
   const start = columnOf(window.x);
   const count = columnOf(window.x + window.width) - start;
-  const readers = times(2, (side) => rowReader(sector, side, start / density - 180, count, density));
+  const readers = times(2, (side) => createRowReader(sector, side, start / density - 180, count, density));
   const tones = gains.map(toneTable);
   const [local, broad] = [0.5, 5].map((spread) => blurred(seam.step, 0, spread * SEAM_DENSITY));
   const targets = Int32Array.from({ length: count }, (_, x) => 3 * wrap(start + x, canvas.width));
