@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { IDLE_POLL_MS } from '@/constants/timing';
 import { openApp, pass, press, see, type } from './support/app';
 import { CAR } from './support/cars';
@@ -310,4 +311,11 @@ test('Publish is disabled while the interior is being stitched', async () => {
   await press('Import 360°');
   await see(/The interior is still being stitched/);
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+test('opening a vehicle that another device shot caches every preview for offline use', async () => {
+  const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+  await openCar('ready');
+  const expectedCalls = Array.from({ length: 24 }, (_, index) => [`https://lot.test/${index}`, 'disk']);
+  await waitFor(() => expect(prefetch.mock.calls).toEqual(expectedCalls));
 });

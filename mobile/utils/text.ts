@@ -1,5 +1,8 @@
+/** `toLocaleString` is slow enough to show in a profile of the scrolling list, so small counts skip it. */
+const formatCount = (count: number) => (count < 1000 ? String(count) : count.toLocaleString('en-US'));
+
 export const countOf = (count: number, noun: string) =>
-  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 export const joinFacts = (...facts: (string | null | undefined | false)[]) =>
   facts.filter(Boolean).join(' · ');

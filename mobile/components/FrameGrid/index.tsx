@@ -11,10 +11,11 @@ import { Sheet } from '@/components/Sheet';
 import { Thumbnail } from '@/components/Thumbnail';
 import { Touchable } from '@/components/Touchable';
 import { colors, space } from '@/constants/theme';
+import { useOnline } from '@/context/ServicesContext';
 import { useShoot } from '@/hooks/useShoot';
 import type { LotVehicle } from '@/sync/lot';
 import { entryOfPhoto, type UploadState, uploadStateOf } from '@/sync/progress';
-import { frameName, lapOf, type PictureSource, sourceOf } from '@/utils/frames';
+import { finishedSourceOf, frameName, lapOf, type PictureSource, sourceOf } from '@/utils/frames';
 import { countOf } from '@/utils/text';
 
 const STATES = {
@@ -51,12 +52,16 @@ const Cell = memo(function Cell({ index, state, onOpen, ...source }: CellProps) 
 /** Each frame of a lap with its upload state, led by those that need another look. */
 export function FrameGrid({ vehicle, kind }: { vehicle: LotVehicle; kind: FrameKind }) {
   const shoot = useShoot(vehicle);
+  const online = useOnline();
   const [opened, setOpened] = useState<number | null>(null);
   const lap = lapOf(vehicle, kind);
   const stateOf = (frame: Frame | null) => (frame ? uploadStateOf(vehicle.unsent, frame.id) : 'missing');
   const faulty = lap.flatMap((frame) => (frame?.fault ? frame : []));
   const frame = opened === null ? null : lap[opened];
   const problem = frame && entryOfPhoto(vehicle.unsent, frame.id)?.problem;
+
+  // The spin preview downloads the finished pictures anyway, and they are far smaller than the frame previews.
+  const getThumbnailSource = (each: Frame) => (online ? finishedSourceOf(vehicle, each) : sourceOf(each));
 
   function retake(index: number) {
     setOpened(null);
@@ -81,7 +86,7 @@ export function FrameGrid({ vehicle, kind }: { vehicle: LotVehicle; kind: FrameK
               index={index}
               state={stateOf(each)}
               onOpen={setOpened}
-              {...(each && sourceOf(each))}
+              {...(each && getThumbnailSource(each))}
             />
           ))}
         </View>

@@ -2,7 +2,6 @@ import { type Direction, type Size, turnBetween, wrap } from '@lotlap/domain';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DragArea } from '@/components/DragArea';
-import { Picture } from '@/components/Picture';
 import { Stage } from '@/components/Stage';
 import { Stepper } from '@/components/Stepper';
 import type { Cabin } from '@/utils/cabin';

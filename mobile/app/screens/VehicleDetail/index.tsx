@@ -12,12 +12,14 @@ import { Interior } from '../../tabs/Interior';
 import { Outputs } from '../../tabs/Outputs';
 import { type VehicleScreenProps, withVehicle } from '../withVehicle';
 import { PublishBar } from './PublishBar';
+import { usePreviewPrefetch } from './usePreviewPrefetch';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const ICONS = { Exterior: 'rotate-cw', Interior: 'aperture', Hotspots: 'map-pin', Outputs: 'share' } as const;
 
 const Content = memo(function Content({ vehicle, navigation }: Omit<VehicleScreenProps<'Vehicle'>, 'route'>) {
+  usePreviewPrefetch(vehicle);
   const edit = () => navigation.navigate('EditVehicle', { vehicleId: vehicle.id });
   return (
     <Screen

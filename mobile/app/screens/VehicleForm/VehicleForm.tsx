@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MILEAGE_UNITS, Refusal, type VehicleFields, vehicleFieldsSchema } from '@lotlap/domain';
 import type { ReactNode } from 'react';
-import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';

@@ -4,7 +4,6 @@ import { Segmented } from '@/components/Form/Segmented';
 import { Cells } from '@/components/Layout';
 import { Section } from '@/components/Section';
 import { Tile } from '@/components/Tile';
-import { useAction } from '@/hooks/useAction';
 import { useObstacle } from '@/hooks/useObstacle';
 import { useRenders } from '@/hooks/useRenders';
 import { optionsOf } from '@/utils/options';
