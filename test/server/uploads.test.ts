@@ -66,6 +66,12 @@ test('a phone whose clock is a day ahead does not shut out later retakes', async
   expect(Date.parse((await api.vehicles.get(id)).frames[0].capturedAt)).toBeLessThan(Date.now() + 6 * 60_000);
 });
 
+test('a capturedAt that PostgreSQL cannot store is clamped to 1970', async () => {
+  const { id } = await addVehicle();
+  await post(id, { ...exterior(0), capturedAt: '0000-01-01T00:00:00Z', file: await anyJpeg() });
+  expect((await api.vehicles.get(id)).frames).toMatchObject([{ capturedAt: '1970-01-01T00:00:00.000Z' }]);
+});
+
 async function hugePicture() {
   const jpeg = await anyJpeg();
   const sizeAt = jpeg.indexOf(Buffer.from([0xff, 0xc0])) + 5;

@@ -33,6 +33,12 @@ test('search text is only text, and a VIN is found as people paste it', async ()
   });
 });
 
+test('a stock number with non-ASCII letters is found as it was typed', async () => {
+  const { api, addVehicle } = await server.addDealer();
+  await addVehicle({ stockNo: 'Größe-1' });
+  expect((await api.vehicles.list({ search: 'Größe' })).total).toBe(1);
+});
+
 test('every column that points at a bundle has an index and releases it', async () => {
   const columns = await server.sql(`
     select conrelid::regclass || '.' || attname as name,

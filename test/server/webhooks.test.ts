@@ -5,6 +5,7 @@ import { startWebReceiver } from '@lotlap/dev/receivers/webhook';
 import { Webhook } from 'standardwebhooks';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { testPolicy, untilDelivered } from '../support/deliveries.ts';
+import { newCar } from '../support/seed.ts';
 import { useServer } from '../support/use-server.ts';
 
 const SECRET = `whsec_${Buffer.from('a secret of twenty-four b').toString('base64')}`;
@@ -55,6 +56,18 @@ test('publishing, unpublishing and deleting are each announced, signed, to enabl
   });
   expect(disabled.received).toEqual([]);
 });
+
+test.each(['unpublish', 'remove'])(
+  'after %s, the target is told the VIN and stock number that were published, not later edits',
+  async (action) => {
+    const { id, vin, stockNo } = await addSampleVehicle('published');
+    await api.vehicles.update(id, newCar());
+    const receiver = await addReceiver();
+    await api.vehicles[action](id);
+    await untilDelivered(server);
+    expect(receiver.events()).toMatchObject([{ data: { vin, stockNo } }]);
+  },
+);
 
 test('a receiver that takes the message and drops the link gets the same id again', async () => {
   const receiver = await addReceiver((response) =>

@@ -19,7 +19,10 @@ export const scheduleAttempts = (tx: Db, due: Due[], delaySeconds = 0) =>
     delaySeconds,
   );
 
-/** Tells every enabled target. What was not yet sent about these vehicles is dropped, so old never follows new. */
+/**
+ * Tells every enabled target. What was not yet sent about these vehicles is dropped, so old never follows new.
+ * Targets know a vehicle by its published VIN and stock number, so call this before deleting its snapshot.
+ */
 export async function announce(
   tx: Db,
   event: DeliveryEvent,
@@ -38,10 +41,12 @@ export async function announce(
 
   const { rows } = await tx.execute<Due>(sql`
     insert into deliveries (target_id, vehicle_id, vin, stock_no, event, version)
-    select target.id, car.id, car.vin, car."stockNo", ${event}, car.version
+    select target.id, car.id, coalesce(facts ->> 'vin', car.vin), coalesce(facts ->> 'stockNo', car."stockNo"),
+      ${event}, car.version
     from json_to_recordset(${JSON.stringify(cars)}::json)
       as car(id uuid, "dealershipId" uuid, vin text, "stockNo" text, version int)
     join delivery_targets target on target.dealership_id = car."dealershipId" and target.enabled
+    left join snapshots on snapshots.vehicle_id = car.id
     for key share of target
     returning id, target_id as "targetId", attempt`);
   await scheduleAttempts(tx, rows);

@@ -1,5 +1,6 @@
 import {
   allows,
+  clamp,
   type Frame,
   frameCountOf,
   type FrameUpload,
@@ -35,7 +36,7 @@ export async function fileFrame(tx: Db, vehicle: VehicleRow, upload: FrameUpload
   const { kind, index, headingDeg, pitchDeg, rollDeg } = upload;
   const { id, bundle, hash, width, height, startedAt } = photo;
   const capturedAt = upload.capturedAt
-    ? new Date(Math.min(Date.parse(upload.capturedAt), startedAt.getTime() + CLOCK_LEEWAY_MS))
+    ? new Date(clamp(Date.parse(upload.capturedAt), 0, startedAt.getTime() + CLOCK_LEEWAY_MS))
     : startedAt;
 
   const slot = and(framesOf(vehicle.id, kind), eq(frames.index, index));

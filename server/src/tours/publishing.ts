@@ -71,13 +71,13 @@ export async function publish(stores: Stores, ref: Ref) {
 export const unpublish = (db: Db, ref: Ref) =>
   withVehicle(db, ref, async (tx, vehicle) => {
     const wasLive = vehicle.live;
-    await tx.delete(snapshots).where(eq(snapshots.vehicleId, ref.id));
-    await tx.delete(publicBundles).where(eq(publicBundles.vehicleId, ref.id));
     await moveVehicle(tx, vehicle, 'unpublished', {
       live: false,
       version: vehicle.version + Number(wasLive),
     });
     if (wasLive) await announce(tx, 'unpublished', [vehicle]);
+    await tx.delete(snapshots).where(eq(snapshots.vehicleId, ref.id));
+    await tx.delete(publicBundles).where(eq(publicBundles.vehicleId, ref.id));
   });
 
 /** Listing sites can take two days to pick up new addresses. */

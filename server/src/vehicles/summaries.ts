@@ -45,11 +45,13 @@ export async function readSummaries(db: Db, links: Links, match: SQL | undefined
   }));
 }
 
+const escapeLikePattern = (text: string) => text.replace(/[\\%_]/g, '\\$&');
+
+/** PostgreSQL converts the case, as it does for `searchText`. JavaScript's mapping differs for letters such as ß. */
 function containing(search: string) {
-  const spellings = new Set([search.toUpperCase(), tidyVin(search) || search]);
-  return or(
-    ...[...spellings].map((text) => like(vehicles.searchText, `%${text.replace(/[\\%_]/g, '\\$&')}%`)),
-  );
+  const spellings = [search, tidyVin(search) || search];
+  const patterns = [...new Set(spellings)].map((text) => `%${escapeLikePattern(text)}%`);
+  return or(...patterns.map((pattern) => like(vehicles.searchText, sql`upper(${pattern})`)));
 }
 
 export async function listVehicles(

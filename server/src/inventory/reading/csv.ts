@@ -72,5 +72,6 @@ export function openCsv(path: string, start: string, endsWithLineBreak: boolean)
       };
   }
 
-  return { headers: headers.map((cell) => cell.trim()), rows };
+  // Headers are stored with an owner's column choices, and PostgreSQL rejects NUL.
+  return { headers: headers.map((cell) => cell.replaceAll('\0', '').trim()), rows };
 }

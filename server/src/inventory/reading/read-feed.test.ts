@@ -150,6 +150,11 @@ test('unknown columns are named, and can be chosen', async () => {
   expect((await carsIn(CLEAN, { color: null }))[0].color).toBeUndefined();
 });
 
+test('a NUL character is removed from a header', async () => {
+  const title = 'Inventory'.padEnd(100);
+  expect((await read(`${title}\n${CLEAN.replace('Mileage', 'Mileage\0')}`)).headers).toEqual(HEADER);
+});
+
 describe('XML', () => {
   const basics = (vin) =>
     `<vin>${vin}</vin><year>2021</year><make>Škoda</make><model><![CDATA[Octavia]]></model>`;
