@@ -71,6 +71,28 @@ test('markers follow a lap shot anticlockwise in steps of 20°', async () => {
   expect(Math.max(...errors)).toBeLessThan(MAX_ERROR);
 });
 
+test('a marker follows the nose when a crop cuts it off in the side views', async () => {
+  const [left, width] = [0.1875, 0.625];
+  const cropImage = async (image) =>
+    sharp(await image)
+      .extract({ left: 640 * left, top: 0, width: 640 * width, height: 480 })
+      .png({ compressionLevel: 0 })
+      .toBuffer();
+  const cropped = await measureMotion({
+    ...spin,
+    width: spin.width * width,
+    small: (index) => cropImage(spin.small(index)),
+    mask: (index) => cropImage(spin.mask(index)),
+  });
+  const anchor = projectSpot(layout, landmarks.frontBadge);
+  const [markers] = await followPoints(cropped, [{ ...anchor, x: (anchor.x - left) / width }]);
+  const uncropped = markers.map((marker) => ({ ...marker, x: left + marker.x * width }));
+  const errors = getMarkerErrors(layout, landmarks.frontBadge, uncropped);
+  expect(errors.length).toBeGreaterThanOrEqual(5);
+  // Cut outlines give less accurate cameras. An unbounded hull would put the marker 10% off.
+  expect(Math.max(...errors)).toBeLessThan(0.04);
+});
+
 test('a marker does not cross a step that no feature tracks confirm', async () => {
   const decoded = decodeMotion(motion);
   const verifiedSteps = decoded.verifiedSteps.with(7, false).with(11, false);

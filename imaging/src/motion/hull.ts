@@ -1,9 +1,13 @@
+import { clamp } from '@lotlap/domain/geometry';
 import { distanceTo } from '../raster/regions.ts';
 import type { Camera } from './camera.ts';
 import { type Grid, makeGrid, sampleFraction } from './grid.ts';
 import { makeVolume, MAX_DISTANCE, type Volume } from './volume.ts';
 
 export type Silhouette = { camera: Camera; outlineDistance: Grid };
+
+/** Bounds the hull where the side views cut off the car's ends. In car lengths, with a margin for scale error. */
+const MAX_HALF_LENGTH = 0.54;
 
 /** The signed distance to a mask's outline, in image widths, negative inside. */
 export function getOutlineDistance({ data: coverage, width, height }: Grid): Grid {
@@ -32,7 +36,8 @@ export function buildHull(
   // In descending order.
   const largest = new Float64Array(outlierCount + 1);
   return makeVolume(voxelSize, (position) => {
-    for (let rank = 0; rank <= outlierCount; rank++) largest[rank] = -MAX_DISTANCE;
+    const endDistance = clamp(Math.abs(position.x) - MAX_HALF_LENGTH, -MAX_DISTANCE, MAX_DISTANCE);
+    for (let rank = 0; rank <= outlierCount; rank++) largest[rank] = endDistance;
     for (const { camera, outlineDistance } of silhouettes) {
       const { x, y } = camera.project(position);
       const distance = sampleFraction(outlineDistance, x, y) * camera.getSpanAt(position);
