@@ -1,4 +1,5 @@
 import { groupByPanel, vehicleTitle } from '@lotlap/domain';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Group } from '@/components/Group';
@@ -9,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Helper } from '@/components/Section';
 import { SeverityChip } from '@/components/SeverityChip';
 import { Thumbnail } from '@/components/Thumbnail';
+import { space } from '@/constants/theme';
 import { useDamageReport } from '@/hooks/useDamageReport';
 import { pictureOfPlace } from '@/utils/frames';
 import { countOf, joinFacts } from '@/utils/text';
@@ -51,6 +53,7 @@ function Report({ vehicle, navigation }: VehicleScreenProps<'DamageReport'>) {
                 key={id}
                 title={`${number}. ${title}`}
                 detail={note}
+                style={styles.finding}
                 leading={
                   <Thumbnail width={THUMBNAIL_SIZE.width} photoKey={photoKey} url={photoUrl}>
                     {picture && <HotspotCrop picture={picture} point={hotspot} size={THUMBNAIL_SIZE} />}
@@ -71,3 +74,15 @@ function Report({ vehicle, navigation }: VehicleScreenProps<'DamageReport'>) {
 }
 
 export const DamageReport = withVehicle(Report);
+
+const styles = StyleSheet.create({
+  // A ruled row that cancels the group's padding, instead of a card inside a card.
+  finding: {
+    marginHorizontal: -space.gutter,
+    marginBottom: -space.gutter,
+    borderWidth: 0,
+    borderTopWidth: 1,
+    borderRadius: 0,
+    backgroundColor: 'transparent',
+  },
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
@@ -16,12 +16,13 @@ type ListCardProps = {
   leading?: ReactNode;
   /** Buttons of its own, outside the row's target. Without them, a row that can be pressed has a chevron. */
   actions?: ReactNode;
+  style?: StyleProp<ViewStyle>;
   onPress?: () => void;
   /** Shown under the detail. */
   children?: ReactNode;
 };
 
-export function ListCard({ title, detail, icon, leading, actions, onPress, children }: ListCardProps) {
+export function ListCard({ title, detail, icon, leading, actions, style, onPress, children }: ListCardProps) {
   const body = (
     <>
       {icon ? <Icon name={icon} size={22} /> : leading}
@@ -34,7 +35,7 @@ export function ListCard({ title, detail, icon, leading, actions, onPress, child
     </>
   );
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       {onPress ? (
         <Touchable style={styles.body} onPress={onPress}>
           {body}

@@ -36,7 +36,7 @@ const Texture = memo(function Texture(source: PictureSource) {
 function getStripStyle(offsetDeg: number, band: Band, { focalLength, pointsPerDeg }: Projection) {
   const angle = toRadians(offsetDeg);
   const magnification = 1 / Math.cos(angle);
-  const width = STRIP_DEG * pointsPerDeg + OVERLAP_PT;
+  const width = 2 * (focalLength * Math.tan(toRadians(STRIP_DEG / 2)) + OVERLAP_PT);
   const height = 2 * Math.max(band.topDeg, -band.bottomDeg) * pointsPerDeg;
   return {
     width,

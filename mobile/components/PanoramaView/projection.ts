@@ -10,6 +10,8 @@ import {
 } from '@lotlap/domain';
 
 export const MAX_FIELD_OF_VIEW_DEG = 80;
+/** Keeps the antialiased edge of the band out of view. */
+const BAND_MARGIN_DEG = 0.5;
 
 /**
  * A level pinhole camera inside a cylinder that is lined with the panorama. Pitch shifts the image vertically, and
@@ -17,15 +19,17 @@ export const MAX_FIELD_OF_VIEW_DEG = 80;
  * equirectangular image needs no resampling. `size` must not be empty.
  */
 export function createProjection(direction: Direction, band: Band, size: Size) {
+  const topDeg = band.topDeg - BAND_MARGIN_DEG;
+  const bottomDeg = band.bottomDeg + BAND_MARGIN_DEG;
   const focalLength = Math.max(
     size.width / 2 / Math.tan(toRadians(MAX_FIELD_OF_VIEW_DEG / 2)),
-    size.height / toRadians(band.topDeg - band.bottomDeg),
+    size.height / toRadians(topDeg - bottomDeg),
   );
   const pointsPerDeg = focalLength * toRadians(1);
   const halfHeightDeg = size.height / 2 / pointsPerDeg;
   const center = {
     yawDeg: direction.yawDeg,
-    pitchDeg: clamp(direction.pitchDeg, band.bottomDeg + halfHeightDeg, band.topDeg - halfHeightDeg),
+    pitchDeg: clamp(direction.pitchDeg, bottomDeg + halfHeightDeg, topDeg - halfHeightDeg),
   };
   const principalPoint = { x: size.width / 2, y: size.height / 2 + center.pitchDeg * pointsPerDeg };
 
