@@ -15,7 +15,7 @@ export async function storedMotion({ db, storage }: Stores, { bundle }: SpinSet)
   return spin?.stored ? storage.read(keyOf(spin.stored, FILES.motion)) : null;
 }
 
-/** The optical flow round a finished spin. A job measures it after each Save, unless another needs it sooner. */
+/** A finished spin's camera poses and surface. A job measures them after each Save, or when first needed. */
 export async function motionOf(stores: Stores, vehicle: VehicleRow, set: SpinSet) {
   const stored = await storedMotion(stores, set);
   if (stored) return stored;
