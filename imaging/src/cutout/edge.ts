@@ -1,51 +1,62 @@
-import { cheapestRoute, times } from '../raster/numbers.ts';
+import type { Point } from '@lotlap/domain/geometry';
+import { cheapestRoute } from '../raster/numbers.ts';
 import { normalsOf, type Path, respaced, smoothed } from '../raster/paths.ts';
-import { type Rgb, sampleRgb } from '../raster/picture.ts';
+import { measureContrast, type Rgb, sampleRgb } from '../raster/picture.ts';
 
-/** How far the true edge may be from the model's, as a share of the car's size. */
-const REACH = 0.012;
-const STEPS = 12;
-/** The models draw a little outside the car, by about this share of the reach. */
-const BIAS = -0.2;
-/** A colour step of this many levels counts as half an edge, so that a faint one can beat a bold one further off. */
-const HALF_EDGE = 14;
-const MOVE_PRICES = [0, 0.22, 0.7];
-/** Points by which the route runs on past its start, so that its two ends agree. */
-const OVERRUN = 8;
+/** Candidate positions lie this far apart along each normal, as a fraction of the car's size. */
+const STEP_LENGTH = 0.001;
+/** Candidates on each side of the model's outline. */
+const MAX_STEPS = 12;
+/** The cost of an offset of `MAX_STEPS`. The strongest edge has a gain of 1. */
+const OFFSET_COST = 0.7;
+/** Moving the underside inwards costs this much more, or the edge of the paint would win over a black sill's. */
+const UNDERSIDE_INWARD_FACTOR = 2;
+/** A colour step of this many levels has a gain of 0.5, so that a faint edge can beat a strong one further off. */
+const HALF_GAIN_CONTRAST = 14;
+/** The cost of a change in offset of 0, 1 and 2 steps between consecutive points. */
+const TRANSITION_COSTS = [0, 0.22, 0.7];
+/** Points by which the optimised path overlaps its start, so that its two ends agree. */
+const OVERLAP = 8;
 
-/** Moves a model's outline onto the nearest continuous edge of the photo, as a retoucher's pen would. */
-export function snapToEdges(rough: Path, photo: Rgb, carSize: number): Path {
-  const path = smoothed(respaced(rough, Math.max(1.5, carSize / 300)), 12);
+/** The cost of each candidate position along one normal, from the innermost to the outermost. */
+function computeCandidateCosts(photo: Rgb, { x, y }: Point, normal: Point, stepPx: number) {
+  const costs = new Float32Array(2 * MAX_STEPS + 1);
+  const isOnBorder = Math.min(x, y, photo.width - x, photo.height - y) < 1;
+  if (isOnBorder) return costs.map((_, k) => Math.abs(k - MAX_STEPS));
+
+  const span = Math.max(1, Math.round(1 / stepPx));
+  const colors = new Float32Array(3 * (costs.length + 2 * span));
+  for (let k = 0; k < costs.length + 2 * span; k++) {
+    const offsetPx = (k - MAX_STEPS - span) * stepPx;
+    sampleRgb(photo, x + normal.x * offsetPx, y + normal.y * offsetPx, colors, 3 * k);
+  }
+  const inwardCost = OFFSET_COST * (1 + UNDERSIDE_INWARD_FACTOR * Math.max(0, normal.y));
+  for (let k = 0; k < costs.length; k++) {
+    const offset = k / MAX_STEPS - 1;
+    const contrast = measureContrast(colors, k, k + 2 * span);
+    costs[k] =
+      (offset < 0 ? inwardCost : OFFSET_COST) * offset ** 2 - contrast / (contrast + HALF_GAIN_CONTRAST);
+  }
+  return costs;
+}
+
+/** Moves a model's outline onto the nearest continuous edge in the photo. */
+export function snapToEdges(coarse: Path, photo: Rgb, carSize: number): Path {
+  const path = smoothed(respaced(coarse, Math.max(1.5, carSize / 300)), 12);
   const normals = normalsOf(path);
-  const step = (REACH * carSize) / STEPS;
-  const span = Math.max(1, Math.round(1 / step));
-  const colours = new Float32Array(3 * (2 * (STEPS + span) + 1));
-  const offsetPrices = times(2 * STEPS + 1, (k) => 0.45 * (k / STEPS - 1 - BIAS) ** 2);
-
-  const costs = path.map(({ x, y }, i) => {
-    for (let k = 0; k * 3 < colours.length; k++) {
-      const offset = (k - STEPS - span) * step;
-      sampleRgb(photo, x + normals[i]!.x * offset, y + normals[i]!.y * offset, colours, k * 3);
-    }
-    const isOnBorder = Math.min(x, y, photo.width - x, photo.height - y) < 1;
-    const cost = new Float32Array(offsetPrices);
-    for (let k = 0; k < cost.length; k++) {
-      let squares = 0;
-      for (let c = k * 3; c < k * 3 + 3; c++) squares += (colours[c + 6 * span]! - colours[c]!) ** 2;
-      const contrast = Math.sqrt(squares / 3);
-      cost[k] = isOnBorder
-        ? Math.abs(k - STEPS)
-        : cost[k]! - contrast / (contrast + HALF_EDGE) - contrast / 400;
-    }
-    return cost;
-  });
-
-  const route = cheapestRoute([...costs.slice(-OVERRUN), ...costs, ...costs.slice(0, OVERRUN)], MOVE_PRICES);
+  const stepPx = STEP_LENGTH * carSize;
+  const costs = path.map((point, i) => computeCandidateCosts(photo, point, normals[i]!, stepPx));
+  const route = cheapestRoute(
+    [...costs.slice(-OVERLAP), ...costs, ...costs.slice(0, OVERLAP)],
+    TRANSITION_COSTS,
+  );
   const snapped = path.map(({ x, y }, i) => {
-    let offset = 0;
-    for (let k = -3; k <= 3; k++)
-      offset += ((route[OVERRUN + i + k]! - STEPS) * step * (4 - Math.abs(k))) / 16;
-    return { x: x + normals[i]!.x * offset, y: y + normals[i]!.y * offset };
+    // A triangular filter over seven points, whose weights add up to 16.
+    let offsetPx = 0;
+    for (let k = -3; k <= 3; k++) {
+      offsetPx += ((route[OVERLAP + i + k]! - MAX_STEPS) * stepPx * (4 - Math.abs(k))) / 16;
+    }
+    return { x: x + normals[i]!.x * offsetPx, y: y + normals[i]!.y * offsetPx };
   });
   return smoothed(snapped, 20);
 }

@@ -4,6 +4,7 @@ import type { Region } from '../raster/picture.ts';
 import { createPool, threaded } from '../threads/index.ts';
 import type { FrameFacts } from './facts.ts';
 import { MODELS } from './models.ts';
+import { getWholeRegion } from './region.ts';
 
 export type { FrameFacts };
 
@@ -25,17 +26,20 @@ export async function analyseFrame(
 ): Promise<{ facts: FrameFacts; preview: Buffer; cutout: Buffer }> {
   const photo = await readPhoto(upload);
   const preview = await uprightJpeg(photo.data, PREVIEW_SIDE_PX);
-  const found = await network.segment(modelsDir, 'finder', await steps.finderInput(preview));
   const size = { width: photo.width, height: photo.height };
-
-  const cutIn = async (region: Region) => {
-    const input = await steps.cutterInput(photo, region);
-    return { region, belief: await network.segment(modelsDir, 'cutter', input) };
+  const finder = {
+    region: getWholeRegion(size),
+    probability: await network.segment(modelsDir, 'finder', await steps.createFinderInput(preview)),
   };
-  const first = await cutIn(await steps.regionOfCar(size, found));
-  const wider = await steps.widenedRegion(size, first.region, first.belief);
-  const cut = wider ? await cutIn(wider) : first;
-  return { ...(await steps.finish(photo, preview, found, cut)), preview: preview.data };
+
+  const runCutter = async (region: Region) => {
+    const input = await steps.createCutterInput(photo, region);
+    return { region, probability: await network.segment(modelsDir, 'cutter', input) };
+  };
+  const firstPrediction = await runCutter(await steps.findCarRegion(size, finder));
+  const revisedRegion = await steps.reviseCarRegion(size, firstPrediction);
+  const cutter = revisedRegion ? await runCutter(revisedRegion) : firstPrediction;
+  return { ...(await steps.createCutout(photo, preview, finder, cutter)), preview: preview.data };
 }
 
 /** How much of each pixel is car, from 0 to 255, for a photo shown at `size`. */

@@ -2,12 +2,12 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import type { Path } from '../raster/paths.ts';
 import type { Plane, Region } from '../raster/picture.ts';
 import { FORMAT_VERSION, restorePath, storePath } from './facts.ts';
-import type { Beliefs } from './silhouette.ts';
+import type { ProbabilityMaps } from './fusion.ts';
 
-export type Cutout = Beliefs & {
+export type Cutout = ProbabilityMaps & {
   /** The car's outline and then its holes, in fractions of the upright photo. Empty without a car. */
   paths: Path[];
-  /** The part of the photo that the beliefs cover. They are kept so that a lap can overrule the outline. */
+  /** The part of the photo that the probability maps cover. They are kept so that a lap can overrule the outline. */
   region: Region;
 };
 

@@ -60,6 +60,27 @@ export function sampleRgb({ data, width, height }: Rgb, x: number, y: number, ou
   }
 }
 
+/** The RMS difference of two pixels in an array of RGB triples. */
+export function measureContrast(colors: Float32Array | Uint8Array, firstIndex: number, secondIndex: number) {
+  let squaredDifference = 0;
+  for (let channel = 0; channel < 3; channel++) {
+    squaredDifference += (colors[3 * firstIndex + channel]! - colors[3 * secondIndex + channel]!) ** 2;
+  }
+  return Math.sqrt(squaredDifference / 3);
+}
+
+export function resizeNearest(source: Rgb, { width, height }: Size): Rgb {
+  const data = new Uint8Array(3 * width * height);
+  for (let y = 0, i = 0; y < height; y++) {
+    const rowStart = Math.floor(((y + 0.5) * source.height) / height) * source.width;
+    for (let x = 0; x < width; x++) {
+      const offset = 3 * (rowStart + Math.floor(((x + 0.5) * source.width) / width));
+      for (let channel = 0; channel < 3; channel++) data[i++] = source.data[offset + channel]!;
+    }
+  }
+  return { data, width, height };
+}
+
 function boxBlur(from: Float32Array, to: Float32Array, width: number, height: number, radius: number) {
   const share = 1 / (2 * radius + 1);
   for (let y = 0, row = 0; y < height; y++, row += width) {

@@ -5,9 +5,8 @@ import { THREAD_COUNT, threaded } from '../threads/index.ts';
 import { gainsOf } from './exposure.ts';
 import type { Lap } from './lap.ts';
 import { type Layout, spinLayout } from './layout.ts';
-import { secondOpinions } from './neighbours.ts';
 import type { FrameJob } from './paint.ts';
-import { predictedOutlines } from './trust.ts';
+import { assessOutlines, interpolateLostOutlines } from './trust.ts';
 
 export type { Lap, LapFrame } from './lap.ts';
 export { reviewLap } from './review.ts';
@@ -41,13 +40,11 @@ async function planJobs(lap: Lap, { transforms, ...size }: Layout) {
   const facts = lap.frames.map((frame) => frame.facts);
   const background = await backgroundOf(lap, size);
   const gains = gainsOf(facts);
-  const opinions = secondOpinions(facts);
-  const predictions = predictedOutlines(facts);
+  const assessments = assessOutlines(facts);
+  const interpolatedOutlines = interpolateLostOutlines(facts);
   return async (index: number): Promise<FrameJob> => {
     const frame = lap.frames[index]!;
-    const opinion = opinions[index];
     const [photo, cutout] = await Promise.all([frame.photo().then(readPhoto), frame.cutout()]);
-    const neighbours = opinion?.isDisputed ? opinion.outlines() : null;
     return {
       photo,
       cutout,
@@ -55,8 +52,8 @@ async function planJobs(lap: Lap, { transforms, ...size }: Layout) {
       size,
       background,
       gains: gains[index]!,
-      predicted: predictions[index] ?? null,
-      neighbours,
+      interpolatedOutline: interpolatedOutlines[index] ?? null,
+      neighbours: assessments[index]!.comparison,
     };
   };
 }

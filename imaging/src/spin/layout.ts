@@ -4,7 +4,7 @@ import { median } from '../raster/numbers.ts';
 import { boundsOf } from '../raster/paths.ts';
 import { alignFrames } from './align.ts';
 import { type Lap, type LapFrame, UNCROPPED } from './lap.ts';
-import { usableOutlines } from './trust.ts';
+import { getUsableOutlines } from './trust.ts';
 
 export type Layout = Size & { transforms: Affine[] };
 
@@ -85,7 +85,7 @@ function lotLayout(frames: LapFrame[], stages: Affine[], car: Rect, photo: Size)
 function uncroppedLayout({ frames, aligned, backgroundMode }: Lap): Layout {
   const photo = commonestSize(frames);
   const keepsLot = backgroundMode === 'original';
-  const outlines = aligned ? usableOutlines(frames.map(({ facts }) => facts)) : [];
+  const outlines = aligned ? getUsableOutlines(frames.map(({ facts }) => facts)) : [];
   if (!outlines.some(Boolean)) {
     return {
       ...photo,

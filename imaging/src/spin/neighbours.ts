@@ -7,53 +7,62 @@ import type { Path } from '../raster/paths.ts';
 import { profileOf } from './profile.ts';
 import { borderShare, outlineIn, toLens, toStandard } from './shape.ts';
 
-const COLUMNS = 48;
-/** How far an outline may stray from its neighbours' by turning alone, in a lap of 36. A car is about 4 high. */
-const SLACK = 0.16;
+const COLUMN_COUNT = 48;
+/** How far an edge moves between frames by rotation alone, in a lap of 36. A normalised car is about 4 high. */
+const EDGE_TOLERANCE = 0.16;
 
-type SecondOpinion = {
-  /** The area that the outline has and both neighbours lack, or the reverse, as a share of its own. */
-  dissent: number;
-  /** Whether the outline strays at all, if only by a bump on the roof. */
-  isDisputed: boolean;
-  /** The two neighbours' outlines laid over this frame, in fractions of its photo. */
-  outlines(): Path[];
+export type NeighbourComparison = {
+  /** The area that the outline has and both neighbours lack, or the reverse, as a fraction of its own. */
+  deviation: number;
+  /** The two neighbours' outlines, registered to this frame, in fractions of its photo. */
+  outlines: Path[];
 };
 
-function shapeOf(facts: FrameFacts | null) {
+function normalizeOutline(facts: FrameFacts | null) {
   const outline = facts && outlineIn(facts);
   if (!outline || borderShare(outline) > 0.1) return null;
   const transform = chain(toLens(facts), toStandard(mapPoints(toLens(facts), outline)));
   const path = mapPoints(transform, outline);
-  return { transform, path, ...profileOf(path, COLUMNS) };
+  return { transform, path, ...profileOf(path, COLUMN_COUNT) };
 }
-type Shape = NonNullable<ReturnType<typeof shapeOf>>;
+type Shape = NonNullable<ReturnType<typeof normalizeOutline>>;
 
-function dissentOf(here: Shape, before: Shape, after: Shape, slack: number) {
-  const beyond = (value: number, a: number, b: number, by: number) =>
-    Math.max(0, Math.min(a, b) - by - value, value - Math.max(a, b) - by);
-  const strays = (['top', 'bottom'] as const).flatMap((edge) =>
-    here[edge].map((y, k) => beyond(y, before[edge][k]!, after[edge][k]!, slack)).slice(2, -2),
+/** The area by which the top and bottom edges lie outside the neighbours' range, as a fraction of the shape's. */
+function measureEdgeDeviation(shape: Shape, neighbours: Shape[], tolerance: number) {
+  const errors = (['top', 'bottom'] as const).flatMap((edge) =>
+    shape[edge]
+      .map((y, column) => {
+        const expected = neighbours.map((neighbour) => neighbour[edge][column]!);
+        return Math.max(0, Math.min(...expected) - tolerance - y, y - Math.max(...expected) - tolerance);
+      })
+      .slice(2, -2),
   );
-  const length = beyond(here.box.width, before.box.width, after.box.width, 4 * slack);
-  return sum(strays) / (sum(here.bottom) - sum(here.top)) + length / here.box.width;
+  return sum(errors) / (sum(shape.bottom) - sum(shape.top));
 }
 
-/** What the frames on either side make of each outline. Null where one of the three shows no whole car. */
-export function secondOpinions(lap: (FrameFacts | null)[]): (SecondOpinion | null)[] {
-  const shapes = lap.map(shapeOf);
-  const slack = SLACK * Math.max(1, 36 / lap.length);
-  return shapes.map((here, i) => {
-    const [before, after] = [shapes[wrap(i - 1, lap.length)], shapes[wrap(i + 1, lap.length)]];
-    if (!before || !here || !after) return null;
-    const dissent = dissentOf(here, before, after, slack);
-    const hasBump = here.top.some(
-      (y, k) => y < here.box.y + slack && y < Math.min(before.top[k]!, after.top[k]!) - slack / 2,
-    );
+/** Compares each outline with the frames on either side. Null where one of the three shows no whole car. */
+export function compareWithNeighbours(lap: (FrameFacts | null)[]): (NeighbourComparison | null)[] {
+  const shapes = lap.map(normalizeOutline);
+  const tolerance = EDGE_TOLERANCE * Math.max(1, 36 / lap.length);
+  const carLength = Math.max(...shapes.map((shape) => shape?.box.width ?? 0));
+
+  function measureWidthDeviation({ box: { width } }: Shape, neighbours: Shape[]) {
+    const widths = neighbours.map(({ box }) => box.width);
+    // Head-on, a car is narrower than in either neighbour by the part of its side that one step reveals.
+    const revealedWidth = (Math.sqrt(carLength ** 2 - Math.min(...widths) ** 2) * 2 * Math.PI) / lap.length;
+    const minWidth = Math.min(...widths) - Math.max(4 * tolerance, revealedWidth);
+    const maxWidth = Math.max(...widths) + 4 * tolerance;
+    return Math.max(0, minWidth - width, width - maxWidth) / width;
+  }
+
+  return shapes.map((shape, index) => {
+    const [previous, next] = [shapes[wrap(index - 1, lap.length)], shapes[wrap(index + 1, lap.length)]];
+    if (!previous || !shape || !next) return null;
+    const neighbours = [previous, next];
     return {
-      dissent,
-      isDisputed: hasBump || dissent > 0.004,
-      outlines: () => [before, after].map(({ path }) => mapPoints(invert(here.transform), path)),
+      deviation:
+        measureEdgeDeviation(shape, neighbours, tolerance) + measureWidthDeviation(shape, neighbours),
+      outlines: neighbours.map(({ path }) => mapPoints(invert(shape.transform), path)),
     };
   });
 }

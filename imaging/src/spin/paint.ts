@@ -6,8 +6,10 @@ import { chain, CORNERS, mapPoints, shift, toFractions, toPixels } from '../rast
 import { areaOf, boundsOf, fillPaths, normalsOf, type Path, regionAround } from '../raster/paths.ts';
 import { fromPlane, fromRgb, narrowed, type Region, type Rgb, stretched, toRgb } from '../raster/picture.ts';
 import { toneTable } from '../raster/tone.ts';
-import { reconsidered } from './reconsider.ts';
+import type { NeighbourComparison } from './neighbours.ts';
+import { removeRoofBumps } from './roof.ts';
 import { castShadow } from './shadow.ts';
+import { applyNeighbourVote } from './vote.ts';
 import { drawLayer, SOURCE_BORDER } from './warp.ts';
 
 export type FrameJob = {
@@ -18,25 +20,38 @@ export type FrameJob = {
   size: Size;
   background: 'original' | 'white' | Rgb;
   gains: number[];
-  /** Their outlines, if they disagree with this frame's. */
-  neighbours: Path[] | null;
+  neighbours: NeighbourComparison | null;
   /** Replaces an outline that has lost the car. */
-  predicted: Path | null;
+  interpolatedOutline: Path | null;
 };
 
 const LARGE_WIDTH_PX = 1920;
 const SMALL_WIDTH_PX = 640;
+const PHOTO_BORDER: Path = [
+  { x: 0, y: 0 },
+  { x: 1, y: 0 },
+  { x: 1, y: 1 },
+  { x: 0, y: 1 },
+];
+/** An outline that deviates less from its neighbours has no component for them to vote on. */
+const MIN_VOTE_DEVIATION = 0.004;
 
-async function settledOutline({ photo, cutout, neighbours, predicted }: FrameJob) {
-  if (predicted) return [predicted];
+/** The cut-out's paths in the photo's pixels, corrected with the neighbouring frames. */
+async function correctOutline({ photo, cutout, neighbours, interpolatedOutline }: FrameJob) {
+  const scaleToPixels = (paths: Path[]) => paths.map((path) => mapPoints(toPixels(photo), path));
+  if (interpolatedOutline) return scaleToPixels([interpolatedOutline]);
   const stored = unpackCutout(cutout);
-  return neighbours ? reconsidered(photo, stored, neighbours) : stored.paths;
+  if (!neighbours) return scaleToPixels(stored.paths);
+  const { deviation, outlines } = neighbours;
+  const paths =
+    deviation > MIN_VOTE_DEVIATION ? await applyNeighbourVote(photo, stored, outlines) : stored.paths;
+  return removeRoofBumps(scaleToPixels(paths), scaleToPixels(outlines));
 }
 
 /** The outline in the picture's pixels, drawn in past the photo's pixels that mix car and old background. */
 async function pathsOf(job: FrameJob) {
   const { photo, transform, size } = job;
-  const paths = (await settledOutline(job)).map((path) => mapPoints(toPixels(photo), path));
+  const paths = await correctOutline(job);
   const inset = 0.7 + 0.0011 * Math.sqrt(areaOf(paths[0] ?? []));
   return paths.map((path) =>
     mapPoints(
@@ -75,20 +90,21 @@ async function paint(job: FrameJob, paths: Path[]): Promise<Rgb> {
   const draw = async (region: Region, cover: Uint8Array | null) =>
     drawLayer(canvas, { ...(await sourceFor(job, region)), tones: toneTable(job.gains), region, cover });
 
-  const [outline] = paths;
-  // With no car to cut out, the photo itself tells the dealer more than an empty studio would.
-  if (background === 'original' || !outline) {
+  if (background === 'original') {
     await draw({ left: 0, top: 0, ...size }, null);
     return canvas;
   }
   if (background === 'white') canvas.data.fill(255);
   else canvas.data.set(background.data);
-  castShadow(canvas, outline);
-  const region = regionAround(boundsOf(outline), 1, size);
+  const [outline] = paths;
+  if (outline) castShadow(canvas, outline);
+  // With no car to cut out, the whole photo tells the dealer more than an empty studio would.
+  const visiblePaths = outline ? paths : [mapPoints(chain(job.transform, toPixels(size)), PHOTO_BORDER)];
+  const region = regionAround(boundsOf(visiblePaths[0]!), 1, size);
   await draw(
     region,
     fillPaths(
-      paths.map((path) => mapPoints(shift(-region.left, -region.top), path)),
+      visiblePaths.map((path) => mapPoints(shift(-region.left, -region.top), path)),
       region,
     ).data,
   );

@@ -2,64 +2,78 @@ import type { FrameFacts } from '../cutout/facts.ts';
 import { times } from '../raster/numbers.ts';
 import { type Path, respaced, smoothed } from '../raster/paths.ts';
 import { bridged } from './curves.ts';
-import { secondOpinions } from './neighbours.ts';
+import { compareWithNeighbours } from './neighbours.ts';
 import { profileOf } from './profile.ts';
 import { borderShare, fragmentsIn, outlineIn } from './shape.ts';
 
-/** Below this the two models did not see the same thing at all. */
-export const MIN_CONFIDENCE = 0.3;
-/** Below this they saw different parts of it. */
-const FAIR_CONFIDENCE = 0.6;
-/** Below this a little dissent from the neighbours is enough. */
-const GOOD_CONFIDENCE = 0.86;
-/** From this on the outline is right, and an odd one is only a photo from an odd place. */
+/** Below this the outline lacks most of what the models take for the subject. */
+const MIN_CONFIDENCE = 0.45;
+/** Below this the outline is suspect whatever its neighbours show. */
+const FAIR_CONFIDENCE = 0.8;
+/** Below this a third of `MAX_DEVIATION` is suspect, and so is a lack of neighbours to compare with. */
+const GOOD_CONFIDENCE = 0.93;
+/** From this on the outline is right, and a deviation only means a photo from the wrong position. */
 const FULL_CONFIDENCE = 0.95;
-const MAX_DISSENT = 0.06;
-const COLUMNS = 96;
+const MAX_DEVIATION = 0.06;
+const COLUMN_COUNT = 96;
 
-/** For each frame, whether its outline misses most of the car (`isLost`) or is at least suspect (`isOdd`). */
-export function doubtsOf(lap: (FrameFacts | null)[]) {
-  const opinions = secondOpinions(lap);
-  return fragmentsIn(lap).map((isFragment, i) => {
-    const confidence = lap[i]?.car?.confidence ?? 0;
-    const dissent = opinions[i]?.dissent ?? 0;
-    const isLost = isFragment || confidence < (dissent > MAX_DISSENT ? FAIR_CONFIDENCE : MIN_CONFIDENCE);
-    const allowed = confidence < GOOD_CONFIDENCE ? MAX_DISSENT / 4 : MAX_DISSENT;
-    const isOdd = isLost || confidence < FAIR_CONFIDENCE || dissent > allowed;
-    return { isLost, isOdd };
+const getNeighbours = <Item>(lap: Item[], index: number) => [
+  lap.at(index - 1)!,
+  lap[(index + 1) % lap.length]!,
+];
+
+/**
+ * For each frame, whether its outline misses most of the car (`isLost`) or is at least suspect (`isSuspect`),
+ * and its `comparison` with the frames on either side, if both are reliable enough to correct it.
+ */
+export function assessOutlines(lap: (FrameFacts | null)[]) {
+  const comparisons = compareWithNeighbours(lap);
+  const confidences = lap.map((facts) => facts?.car?.confidence ?? 0);
+  return fragmentsIn(lap).map((isFragment, index) => {
+    const confidence = confidences[index]!;
+    const hasReliableNeighbours = Math.min(...getNeighbours(confidences, index)) >= FAIR_CONFIDENCE;
+    const comparison = hasReliableNeighbours ? comparisons[index]! : null;
+    const deviation = comparison?.deviation ?? 0;
+    const isUnconfirmed = !comparison && getNeighbours(lap, index).every(Boolean);
+    const isLost = isFragment || confidence < MIN_CONFIDENCE;
+    const isSuspect =
+      isLost ||
+      confidence < FAIR_CONFIDENCE ||
+      deviation > MAX_DEVIATION ||
+      (confidence < GOOD_CONFIDENCE && (isUnconfirmed || deviation > MAX_DEVIATION / 3));
+    return { isLost, isSuspect, comparison };
   });
 }
 
-/** Null in place of each outline that is too poor to say where the car is, unless most are. */
-export function usableOutlines(lap: FrameFacts[]) {
-  const outlines = lap.map(outlineIn);
-  const usable = doubtsOf(lap).map(({ isOdd }, i) => {
-    const outline = outlines[i];
+/** Null in place of each lost outline, and of each suspect one unless most are. */
+export function getUsableOutlines(lap: FrameFacts[]) {
+  const assessments = assessOutlines(lap);
+  const outlines = lap.map((facts, index) => (assessments[index]!.isLost ? null : outlineIn(facts)));
+  const usable = assessments.map(({ isSuspect }, index) => {
+    const outline = outlines[index];
     if (!outline || borderShare(outline) > 0.2) return null;
-    return isOdd && lap[i]!.car!.confidence < FULL_CONFIDENCE ? null : outline;
+    return isSuspect && lap[index]!.car!.confidence < FULL_CONFIDENCE ? null : outline;
   });
   return usable.filter(Boolean).length > lap.length / 2 ? usable : outlines;
 }
 
 /** Along the top and back along the bottom, so that point n of one outline matches point n of the next. */
-function inColumns(outline: Path): Path {
-  const { top, bottom, xOf } = profileOf(outline, COLUMNS);
-  const pointsOf = (edge: number[]) => edge.map((y, k) => ({ x: xOf(k), y }));
-  return [...pointsOf(top), ...pointsOf(bottom).reverse()];
+function resampleByColumn(outline: Path): Path {
+  const { top, bottom, xOf } = profileOf(outline, COLUMN_COUNT);
+  const toPoints = (edge: number[]) => edge.map((y, column) => ({ x: xOf(column), y }));
+  return [...toPoints(top), ...toPoints(bottom).reverse()];
 }
 
-/** For each frame whose own outline is lost, a blend of the nearest ones that are not. Null for the rest. */
-export function predictedOutlines(lap: FrameFacts[]): (Path | null)[] {
-  const known = doubtsOf(lap).map(({ isLost }, i) => (isLost ? null : inColumns(outlineIn(lap[i]!)!)));
-  return known.map((own, i) => {
-    if (own || !lap[i]!.car || !known.some(Boolean)) return null;
-    const blend = (k: number, axis: 'x' | 'y') => bridged(known.map((path) => path && path[k]![axis]))[i]!;
-    return smoothed(
-      respaced(
-        times(2 * COLUMNS, (k) => ({ x: blend(k, 'x'), y: blend(k, 'y') })),
-        0.008,
-      ),
-      20,
-    );
+/** For each frame whose own outline is lost, an interpolation of the nearest ones that are not. Null for the rest. */
+export function interpolateLostOutlines(lap: FrameFacts[]): (Path | null)[] {
+  const known = assessOutlines(lap).map(({ isLost }, index) =>
+    isLost ? null : resampleByColumn(outlineIn(lap[index]!)!),
+  );
+  return known.map((outline, index) => {
+    if (outline || !lap[index]!.car || !known.some(Boolean)) return null;
+    const interpolate = (k: number, axis: 'x' | 'y') =>
+      bridged(known.map((path) => path && path[k]![axis]))[index]!;
+    const points = times(2 * COLUMN_COUNT, (k) => ({ x: interpolate(k, 'x'), y: interpolate(k, 'y') }));
+    return smoothed(respaced(points, 0.008), 20);
   });
 }
