@@ -1,4 +1,5 @@
 import { toRadians } from '@lotlap/domain/angles';
+import { clamp } from '@lotlap/domain/geometry';
 import { Matrix, solve } from 'ml-matrix';
 import { mapPoints } from '../raster/affine.ts';
 import { median, times } from '../raster/numbers.ts';
@@ -47,8 +48,11 @@ export function tiltsOf(outlines: (Path | null)[]) {
   });
   // Perspective tips the outline slowly to and fro, and that is no roll.
   const slow = smoothCurve(measured, [2, 4]);
-  const twists = measured.map((twist, i) => twist - slow[i]!);
-  const noise = (SHAPE_NOISE * Math.max(0.7, (36 / count) ** 1.5)) ** 2;
+  const residuals = measured.map((twist, i) => twist - slow[i]!);
+  // A skipped angle changes the outline as much as a large roll would, so outliers are clipped.
+  const limit = 3.5 * median(residuals.map(Math.abs));
+  const twists = residuals.map((twist) => clamp(twist, -limit, limit));
+  const noise = (SHAPE_NOISE * Math.max(0.7, 36 / count)) ** 2;
   const shake = ((1.48 * median(twists.map(Math.abs))) ** 2 - noise) / 6;
   if (shake <= 0) return twists.fill(0);
   // A Wiener filter undoes the second difference as far as the noise allows.
