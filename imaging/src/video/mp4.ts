@@ -61,8 +61,8 @@ export async function makeVideo({
       ' ',
     ),
     [...COLOUR_TAGS, '-i', '-', '-s', `${size.width}x${size.height}`],
-    // Each of the encoder's threads holds pictures of its own.
-    [...H264_OPTIONS, ...COLOUR_TAGS, '-threads', '4', '-f', 'mp4', outPath],
+    // With zerolatency the encoder's threads share one picture, instead of each buffering its own.
+    [...H264_OPTIONS, ...COLOUR_TAGS, '-threads', '4', '-tune', 'zerolatency', '-f', 'mp4', outPath],
   ];
   const encoding = promisify(execFile)(ffmpeg, args.flat(), { signal, killSignal: 'SIGKILL' });
 

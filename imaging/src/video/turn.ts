@@ -17,6 +17,8 @@ export async function* renderTurn(spin: SpinFrames, motion: Buffer, size: Size, 
   const loadFrame = async (index: number) =>
     painter.decodeFrame({ image: await readImage(index), mask: await spin.mask(index) }, poses[index]!, size);
 
+  // One step of 12 MP pictures holds about 100 MB.
+  const maxPendingSteps = size.width > LARGE_WIDTH_PX ? 1 : THREAD_COUNT;
   const pendingSteps: Promise<Uint8Array[]>[] = [];
   let first = loadFrame(0);
   for (const [index, pictureCount] of pictureCounts.entries()) {
@@ -29,7 +31,7 @@ export async function* renderTurn(spin: SpinFrames, motion: Buffer, size: Size, 
     step.catch(() => {});
     pendingSteps.push(step);
     first = second;
-    if (pendingSteps.length > THREAD_COUNT) yield* await pendingSteps.shift()!;
+    if (pendingSteps.length > maxPendingSteps) yield* await pendingSteps.shift()!;
   }
   for (const step of pendingSteps) yield* await step;
 }

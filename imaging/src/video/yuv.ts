@@ -1,9 +1,12 @@
 import type { Size } from '@lotlap/domain/geometry';
 import type { Plane } from '../raster/picture.ts';
 
-/** A 4:2:0 picture in memory that threads share: brightness, then two colour planes at half the size. */
+/**
+ * A 4:2:0 picture: luma, then two chroma planes at half the size. It is not a SharedArrayBuffer, because V8 does
+ * not count those towards garbage collection and finished pictures would accumulate.
+ */
 export const allocateYuv = ({ width, height }: Size) =>
-  new Uint8Array(new SharedArrayBuffer(4 * Math.ceil((width * height * 1.5) / 4)), 0, width * height * 1.5);
+  new Uint8Array(new ArrayBuffer(4 * Math.ceil((width * height * 1.5) / 4)), 0, width * height * 1.5);
 
 export function getPlanes({ buffer }: Uint8Array, { width, height }: Size): [Plane, Plane, Plane] {
   const area = width * height;
