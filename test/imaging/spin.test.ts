@@ -3,6 +3,7 @@ import { stockBackdrops } from '@lotlap/imaging/backdrops';
 import { composeSpin, previewFrame, spinLayout } from '@lotlap/imaging/spin';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
+import { packCutout, unpackCutout } from '../../imaging/src/cutout/stored.ts';
 import { CORNERS } from '../../imaging/src/raster/affine.ts';
 import { median } from '../../imaging/src/raster/numbers.ts';
 import { toRgb } from '../../imaging/src/raster/picture.ts';
@@ -10,8 +11,7 @@ import { maskWhere, piecesOf } from '../../imaging/src/raster/regions.ts';
 import { gainsOf } from '../../imaging/src/spin/exposure.ts';
 import { outlineIn } from '../../imaging/src/spin/shape.ts';
 import { analysedSampleLap } from '../support/sample-lap.ts';
-import { seededErrors } from './chance.ts';
-import { boxesOf, jerkOf, shakenFacts, shakeOf, shakeTrial } from './wobble.ts';
+import { boxesOf, jerkOf, measureWobble, shakeLap, shakenFacts } from './wobble.ts';
 
 const frames = await analysedSampleLap();
 const lap = { frames, backgroundMode: 'white', aligned: true, crop: null, backdrop: null };
@@ -25,10 +25,10 @@ function colourAt({ data, width, height }, { x, y }) {
 
 describe('alignment', () => {
   test('cuts added wobble tenfold without a sensor', () => {
-    const falls = [...'12345']
-      .map((seed) => shakeTrial(unsensed, seed))
+    const reductions = [...'12345']
+      .map((seed) => measureWobble(shakeLap(unsensed, seed), unsensed))
       .map(({ before, after }) => before / after);
-    expect(Math.min(...falls)).toBeGreaterThan(10);
+    expect(Math.min(...reductions)).toBeGreaterThan(10);
   });
 
   test('steadies a hand-held lap, and does not make a steady one worse', () => {
@@ -51,12 +51,7 @@ describe('alignment', () => {
   });
 
   test('leaves no empty corner on the original background', () => {
-    const error = seededErrors('corners');
-    const shaken = unsensed.frames.map((frame) => ({
-      ...frame,
-      facts: shakenFacts(frame.facts, shakeOf(frame.facts, error)),
-    }));
-    const { transforms } = spinLayout({ ...lap, frames: shaken, backgroundMode: 'original' });
+    const { transforms } = spinLayout({ ...shakeLap(unsensed, 'corners'), backgroundMode: 'original' });
     const corners = transforms.flatMap((transform) =>
       CORNERS.flatMap((corner) => Object.values(mapPoint(invert(transform), corner))),
     );
@@ -113,6 +108,20 @@ describe('the finished picture', () => {
     const share = (await redIn(spoilt)) / (await redIn(lap));
     expect(share).toBeGreaterThan(0.75);
     expect(share).toBeLessThan(1.25);
+  });
+
+  test('shows the background beside the photo in a frame with no car', async () => {
+    const portrait = await sharp(await frames[9].photo())
+      .resize(900, 1600)
+      .toBuffer();
+    const withoutCar = {
+      ...frames[9],
+      facts: { ...frames[9].facts, width: 900, height: 1600, car: null },
+      photo: async () => portrait,
+      cutout: async () => packCutout({ ...unpackCutout(await frames[9].cutout()), paths: [] }),
+    };
+    const picture = await toRgb(sharp(await previewFrame({ ...lap, frames: frames.with(9, withoutCar) }, 9)));
+    expect(colourAt(picture, { x: 0.02, y: 0.9 })).toEqual([255, 255, 255]);
   });
 
   test('evens out a frame that the camera shot darker and bluer', () => {

@@ -65,18 +65,23 @@ export function boxesOf(lap: Lap) {
   );
 }
 
-/** A lap's wobble once shaken, before and after alignment, each against the unshaken lap treated likewise. */
-export function shakeTrial(lap: Lap, seed: string) {
+/** The wobble of a shaken lap before and after alignment, against `steady` treated likewise or as shot. */
+export function measureWobble(shaken: Lap, steady: Lap) {
+  const compare = (aligned: boolean, isSteadyAligned: boolean) =>
+    wobbleOf(boxesOf({ ...shaken, aligned }), boxesOf({ ...steady, aligned: isSteadyAligned }));
+  return {
+    before: compare(false, false),
+    after: compare(true, true),
+    afterAgainstPhotos: compare(true, false),
+  };
+}
+
+/** Adds seeded shake to a lap's outlines. */
+export function shakeLap(lap: Lap, seed: string): Lap {
   const error = seededErrors(seed);
   const frames = lap.frames.map((frame) => ({
     ...frame,
     facts: shakenFacts(frame.facts, shakeOf(frame.facts, error)),
   }));
-  const wobbleWhen = (aligned: boolean, referenceAligned: boolean) =>
-    wobbleOf(boxesOf({ ...lap, frames, aligned }), boxesOf({ ...lap, aligned: referenceAligned }));
-  return {
-    before: wobbleWhen(false, false),
-    after: wobbleWhen(true, true),
-    afterAgainstPhotos: wobbleWhen(true, false),
-  };
+  return { ...lap, frames };
 }
