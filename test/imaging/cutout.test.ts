@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { mean } from '../../imaging/src/raster/numbers.ts';
 import { analysedSampleLap } from '../support/sample-lap.ts';
-import { overlapWithTruth } from './overlap.ts';
+import { measureWheelCoverage, overlapWithTruth } from './overlap.ts';
 
 const frames = await analysedSampleLap();
 const facts = frames.map((frame) => frame.facts);
@@ -21,6 +21,12 @@ test('the cut-out matches the true masks of the sample car', async () => {
   }
   expect(mean(scores)).toBeGreaterThan(0.98);
   expect(Math.min(...scores)).toBeGreaterThan(0.93);
+});
+
+test.each([9, 27])('the cut-out of side view %i keeps 98% of each wheel', async (index) => {
+  const { data } = await maskOfCutout(await frames[index].cutout(), facts[index]);
+  const coverages = await measureWheelCoverage(data, sampleLap[index].maskPath);
+  expect(Math.min(...coverages)).toBeGreaterThan(0.98);
 });
 
 describe('reviewLap', () => {

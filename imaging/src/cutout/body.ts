@@ -7,7 +7,7 @@ const OPENING_RADIUS = 0.075;
 
 /** The largest thick part of a mask: a car without its mirrors, rails and whatever touches it. */
 export type Body = {
-  mask: Plane;
+  mask: Plane & { pixels: Int32Array };
   bounds: Rect;
   /** The square root of the area in pixels, which is about 2 m. Lengths in this directory are fractions of it. */
   size: number;

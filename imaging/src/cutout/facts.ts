@@ -9,7 +9,7 @@ type StoredPath = number[];
 type CarFacts = {
   /** Coarse, and without holes. */
   outline: StoredPath;
-  /** From 0 to 1: how well the outline accounts for what the two models take for foreground. */
+  /** From 0 to 1: the soft intersection over union of the outline and the models' foreground. */
   confidence: number;
   /** From 0 to 1, in the direction in which the car is least sharp. */
   sharpness: number;

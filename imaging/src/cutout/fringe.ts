@@ -1,6 +1,6 @@
 import { mean, times } from '../raster/numbers.ts';
 import { blurred, measureContrast, type Plane, resizeNearest, type Rgb } from '../raster/picture.ts';
-import { distanceTo, fillPixels, maskWhere, meanOver, piecesOf } from '../raster/regions.ts';
+import { binarize, distanceTo, fillPixels, maskWhere, meanOver, piecesOf } from '../raster/regions.ts';
 
 /** The deepest patch that can be removed, as a fraction of the car's size. */
 const MAX_DEPTH = 0.06;
@@ -54,8 +54,8 @@ function measureBorders(pixels: Int32Array, patches: Plane, car: Plane, image: R
 export function removeFringe(silhouette: Plane, photo: Rgb): Plane {
   const { width, height } = silhouette;
   const image = resizeNearest(photo, silhouette);
-  const car = maskWhere(silhouette, (i) => silhouette.data[i]! >= 128);
-  const carSize = Math.sqrt(car.data.reduce((area, value) => area + value, 0));
+  const car = binarize(silhouette);
+  const carSize = Math.sqrt(car.area);
   const [firstIndex, lastIndex] = [car.data.indexOf(1), car.data.lastIndexOf(1)];
   const upperEnd = firstIndex + UPPER_FRACTION * (lastIndex - firstIndex);
   const roofEnd = firstIndex + ROOF_FRACTION * (lastIndex - firstIndex);
@@ -78,7 +78,7 @@ export function removeFringe(silhouette: Plane, photo: Rgb): Plane {
   }
   const smoothLogOdds = blurred({ data: backgroundLogOdds, width, height }, 1).data;
   const patches = maskWhere(car, (i) => car.data[i] && smoothLogOdds[i]! > MIN_PIXEL_LOG_ODDS);
-  const data = Uint8Array.from(silhouette.data);
+  const data = new Uint8Array(silhouette.data);
   for (const { pixels, touchesBorder } of piecesOf(patches)) {
     const patchDepth = pixels.reduce((maximum, i) => Math.max(maximum, depth[i]!), 0);
     if (touchesBorder || patchDepth < MIN_DEPTH * carSize || patchDepth > maxDepth) continue;

@@ -1,10 +1,10 @@
 import { median } from '../raster/numbers.ts';
 import type { Plane } from '../raster/picture.ts';
 import {
+  binarize,
   fillPixels,
   findThickComponents,
   getPixelBounds,
-  keepLargestComponent,
   maskWhere,
   meanOver,
   measureContact,
@@ -23,14 +23,14 @@ const CERTAIN_PROBABILITY = 230;
 /** The two models always differ by a thin band along the edge. Components are compared without it. */
 const EDGE_BAND_PX = 4;
 const MAX_SLIT_PX = 8;
-/** As a fraction of the body's area. */
+/** As a fraction of the finder's foreground. */
 const MIN_OBJECT_AREA = 0.015;
 /** A component's mean probability times the fraction of its perimeter on the body. A roof panel scores nearly 0.5. */
 const MIN_SUPPORT = 0.25;
 
 /** The cutter sees through windows and chrome. Such a gap is filled where the finder is certain of it. */
 function fillGaps(fused: Plane, { finder, cutter }: ProbabilityMaps) {
-  const foreground = maskWhere(cutter, (i) => cutter.data[i]! >= 128);
+  const foreground = binarize(cutter);
   const gaps = maskWhere(cutter, (i) => cutter.data[i]! < 128 && finder.data[i]! > HIGH_PROBABILITY);
   for (const { pixels } of piecesOf(gaps)) {
     const isPanel =
@@ -62,14 +62,17 @@ function closeSlits({ data, ...size }: Plane): Plane {
   return { ...size, data: data.map((value, i) => Math.max(value, getBridgeValue(i))) };
 }
 
-/** The cutter dominates, unless the two models disagree widely. */
+/** The fraction of the cutter's foreground that the finder also has. */
+function measureAgreement({ finder, cutter }: ProbabilityMaps) {
+  const intersection = cutter.data.map((value, i) => Math.min(value, finder.data[i]!));
+  return measureSoftIou(intersection, cutter.data);
+}
+
+/** The cutter dominates, unless the finder lacks much of its foreground. */
 function blendMaps(maps: ProbabilityMaps) {
-  const { finder, cutter } = maps;
-  if (measureSoftIou(finder.data, cutter.data) >= MIN_AGREEMENT) {
-    return computeWeightedSum(maps, { cutter: 0.9, finder: 0.2 });
-  }
-  const { pixels } = keepLargestComponent(maskWhere(finder, (i) => finder.data[i]! > HIGH_PROBABILITY));
-  if (median(pixels.map((i) => cutter.data[i]!)) < CERTAIN_PROBABILITY) {
+  if (measureAgreement(maps) >= MIN_AGREEMENT) return computeWeightedSum(maps, { cutter: 0.9, finder: 0.2 });
+  const { pixels } = findBody(binarize(maps.finder)).mask;
+  if (median(pixels.map((i) => maps.cutter.data[i]!)) < CERTAIN_PROBABILITY) {
     // The cutter has taken something else for the subject, such as a fence in front of the car.
     return computeWeightedSum(maps, { cutter: 0.4, finder: 1 });
   }
@@ -78,17 +81,18 @@ function blendMaps(maps: ProbabilityMaps) {
 }
 
 /** Removes a neighbouring car or a post that only the cutter includes, and that is loosely joined to the body. */
-function removeBackgroundObjects(fused: Plane, { finder, cutter }: ProbabilityMaps, body: Body) {
-  const agreed = maskWhere(fused, (i) => fused.data[i]! >= 128 && finder.data[i]! >= 128);
+function removeBackgroundObjects(fused: Plane, { finder, cutter }: ProbabilityMaps) {
   const disputed = maskWhere(fused, (i) => fused.data[i]! > 64 && finder.data[i]! < 128);
   const { opened, components } = findThickComponents(disputed, EDGE_BAND_PX);
-  for (const pixels of components) {
-    if (
-      pixels.length < MIN_OBJECT_AREA * body.size ** 2 ||
-      reachesGround(body, pixels) ||
-      isMirror(body, pixels)
-    )
-      continue;
+  const minArea = MIN_OBJECT_AREA * binarize(finder).area;
+  const objects = components.filter((pixels) => pixels.length >= minArea);
+  if (objects.length === 0) return;
+
+  const agreed = maskWhere(fused, (i) => fused.data[i]! >= 128 && finder.data[i]! >= 128);
+  const body = findBody(agreed);
+  if (body.size === 0) return;
+  for (const pixels of objects) {
+    if (reachesGround(body, pixels) || isMirror(body, pixels)) continue;
     const support = (measureContact(pixels, opened, agreed) * meanOver(cutter.data, pixels)) / 255;
     if (support < MIN_SUPPORT) fillPixels(fused.data, pixels, 0);
   }
@@ -98,8 +102,6 @@ function removeBackgroundObjects(fused: Plane, { finder, cutter }: ProbabilityMa
 export function fuseProbabilities(maps: ProbabilityMaps): Plane {
   const fused = blendMaps(maps);
   fillGaps(fused, maps);
-  const body = findBody(maskWhere(fused, (i) => fused.data[i]! >= 128 && maps.finder.data[i]! >= 128));
-  if (body.size === 0) return fused;
-  removeBackgroundObjects(fused, maps, body);
+  removeBackgroundObjects(fused, maps);
   return fused;
 }

@@ -34,11 +34,17 @@ export async function analyseFrame(
 
   const runCutter = async (region: Region) => {
     const input = await steps.createCutterInput(photo, region);
-    return { region, probability: await network.segment(modelsDir, 'cutter', input) };
+    const prediction = { region, probability: await network.segment(modelsDir, 'cutter', input) };
+    return { ...prediction, ...(await steps.assessPrediction(size, prediction)) };
   };
-  const firstPrediction = await runCutter(await steps.findCarRegion(size, finder));
-  const revisedRegion = await steps.reviseCarRegion(size, firstPrediction);
-  const cutter = revisedRegion ? await runCutter(revisedRegion) : firstPrediction;
+  const firstRun = await runCutter(await steps.findCarRegion(size, finder));
+  const runs = [firstRun];
+  if (firstRun.revisedRegion) {
+    const secondRun = await runCutter(firstRun.revisedRegion);
+    runs.push(secondRun);
+    if (firstRun.isTruncated && secondRun.isTruncated) runs.push(await runCutter(getWholeRegion(size)));
+  }
+  const cutter = runs.reduce((best, run) => (run.certainty > best.certainty ? run : best));
   return { ...(await steps.createCutout(photo, preview, finder, cutter)), preview: preview.data };
 }
 

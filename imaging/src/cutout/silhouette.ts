@@ -1,5 +1,6 @@
 import type { Plane } from '../raster/picture.ts';
 import {
+  binarize,
   distanceTo,
   fillPixels,
   getColumnExtents,
@@ -30,8 +31,6 @@ function measureBody(body: Body) {
 }
 type MeasuredBody = ReturnType<typeof measureBody>;
 
-const threshold = ({ data, ...size }: Plane) => maskWhere(size, (i) => data[i]! >= 128);
-
 function getMaxDistance(body: MeasuredBody, index: number) {
   if (body.isAbove(index)) return MAX_ROOF_DISTANCE * body.size;
   if (body.isInside(index)) return Infinity;
@@ -59,7 +58,7 @@ function removeClutter(probability: Plane, subject: Plane, body: MeasuredBody) {
 
 /** Connects each detached mirror to the body along the shortest path. */
 function connectMirrors(probability: Plane, body: MeasuredBody) {
-  for (const { pixels } of piecesOf(threshold(probability)).slice(1)) {
+  for (const { pixels } of piecesOf(binarize(probability)).slice(1)) {
     if (pixels.length < 0.002 * body.size ** 2 || !isMirror(body, pixels)) continue;
     const gap = pixels.reduce((minimum, i) => Math.min(minimum, body.distances[i]!), Infinity);
     if (gap > MAX_MIRROR_GAP * body.size) continue;
@@ -95,12 +94,12 @@ function saturateAwayFromEdge({ data, width }: Plane, { data: car }: Plane) {
 
 /** One solid car from a probability map. Its edge is where the result crosses 127.5. */
 export function extractSilhouette(fused: Plane): Plane {
-  const probability = { ...fused, data: Uint8Array.from(fused.data) };
-  const subject = keepLargestComponent(threshold(probability));
+  const probability = { ...fused, data: new Uint8Array(fused.data) };
+  const subject = keepLargestComponent(binarize(probability));
   const body = measureBody(findBody(subject));
   removeClutter(probability, subject, body);
   connectMirrors(probability, body);
-  const car = keepLargestComponent(threshold(probability));
+  const car = keepLargestComponent(binarize(probability));
   fillHoles(car, probability, body);
   saturateAwayFromEdge(probability, car);
   return probability;

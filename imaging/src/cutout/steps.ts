@@ -2,7 +2,7 @@ import { clamp, invert, type Size } from '@lotlap/domain/geometry';
 import { openPhoto, type Photo } from '../intake/photo.ts';
 import { chain, mapPoints, toFractions, toPixels } from '../raster/affine.ts';
 import { areaOf, fillPaths } from '../raster/paths.ts';
-import { type Plane, type Region, samplePlane, stretched, toRgb } from '../raster/picture.ts';
+import { type Region, samplePlane, stretched, toRgb } from '../raster/picture.ts';
 import { measureSoftIou } from '../raster/regions.ts';
 import { applyGamma, equalizeHistogram } from '../raster/tone.ts';
 import { describeFrame } from './describe.ts';
@@ -11,13 +11,15 @@ import { detailOf, regionToPhoto, traceOutline } from './outline.ts';
 import { MIN_CAR_FRACTION, type Prediction } from './region.ts';
 import { packCutout, unpackCutout } from './stored.ts';
 
-export { findCarRegion, reviseCarRegion } from './region.ts';
+export { assessPrediction, findCarRegion } from './region.ts';
 
 const FINDER_SIZE = { width: 320, height: 320 };
 /** The cutter's time is in proportion to its area, counted in blocks of 64 × 64 pixels. */
 const CUTTER_BLOCKS = 56;
 /** Partial histogram equalisation lets the cutter separate black trim from shadow, and a white roof from sky. */
 const EQUALIZATION_STRENGTH = 0.5;
+/** The highest confidence of an outline that the region's border may have cut short. */
+const TRUNCATED_CONFIDENCE = 0.8;
 
 export const createFinderInput = (preview: Photo) => toRgb(stretched(openPhoto(preview), FINDER_SIZE));
 
@@ -48,8 +50,13 @@ function resampleOnCommonGrid(photo: Size, finder: Prediction, cutter: Predictio
   return { finder: resample(finder, regionToPhoto(grid, region, photo)), cutter: resample(cutter) };
 }
 
-export async function createCutout(photo: Photo, preview: Photo, finder: Prediction, cutter: Prediction) {
-  const { region } = cutter;
+export async function createCutout(
+  photo: Photo,
+  preview: Photo,
+  finder: Prediction,
+  cutter: Prediction & { isTruncated: boolean },
+) {
+  const { region, isTruncated } = cutter;
   const maps = resampleOnCommonGrid(photo, finder, cutter);
   const traced = traceOutline(fuseProbabilities(maps), await detailOf(photo, region), region, photo);
   const paths = traced[0] && areaOf(traced[0]) >= MIN_CAR_FRACTION ? traced : [];
@@ -58,8 +65,11 @@ export async function createCutout(photo: Photo, preview: Photo, finder: Predict
     paths.map((path) => mapPoints(toGrid, path)),
     maps.cutter,
   );
-  const foreground = maps.cutter.data.map((value, i) => Math.max(value, maps.finder.data[i]!));
-  const confidence = measureSoftIou(mask.data, foreground);
+  // The finder counts only inside the mask, because it also marks neighbouring cars.
+  const foreground = mask.data.map((value, i) =>
+    Math.max(maps.cutter.data[i]!, Math.min(value, maps.finder.data[i]!)),
+  );
+  const confidence = measureSoftIou(mask.data, foreground) * (isTruncated ? TRUNCATED_CONFIDENCE : 1);
   return {
     facts: await describeFrame(photo, await toRgb(openPhoto(preview)), paths[0], confidence),
     cutout: packCutout({ ...maps, paths, region }),

@@ -1,7 +1,7 @@
 import { computeLowerHull } from '../raster/hull.ts';
 import { median } from '../raster/numbers.ts';
 import { type Plane, type Rgb, sampleRgb } from '../raster/picture.ts';
-import { getColumnExtents, maskWhere } from '../raster/regions.ts';
+import { binarize, getColumnExtents } from '../raster/regions.ts';
 
 /** A pixel is dark when no sRGB channel reaches this level. */
 const DARK_LEVEL = 24;
@@ -19,8 +19,8 @@ const SMOOTHING_RADIUS = 0.12;
  */
 export function addUnderbody(silhouette: Plane, photo: Rgb): Plane {
   const { width, height } = silhouette;
-  const mask = maskWhere(silhouette, (i) => silhouette.data[i]! >= 128);
-  const carSize = Math.sqrt(mask.data.reduce((area, value) => area + value, 0));
+  const mask = binarize(silhouette);
+  const carSize = Math.sqrt(mask.area);
   if (carSize === 0) return silhouette;
   const { topRows, bottomRows } = getColumnExtents(mask);
   const left = bottomRows.findIndex((row) => row >= 0);
@@ -42,7 +42,7 @@ export function addUnderbody(silhouette: Plane, photo: Rgb): Plane {
     return bottom + darkRowCount;
   });
 
-  const data = Uint8Array.from(silhouette.data);
+  const data = new Uint8Array(silhouette.data);
   const radius = Math.round(SMOOTHING_RADIUS * carSize);
   bottoms.forEach((bottom, column) => {
     const smoothBottom = median(darkBottoms.slice(Math.max(0, column - radius), column + radius + 1));

@@ -2,7 +2,7 @@ export const sum = (values: number[]) => values.reduce((total, value) => total +
 export const mean = (values: number[]) => sum(values) / values.length;
 
 export const quantile = (values: ArrayLike<number>, share: number) =>
-  Float64Array.from(values).sort()[Math.min(values.length - 1, Math.floor(values.length * share))] ?? NaN;
+  new Float64Array(values).sort()[Math.min(values.length - 1, Math.floor(values.length * share))] ?? NaN;
 
 export const median = (values: ArrayLike<number>) => quantile(values, 0.5);
 

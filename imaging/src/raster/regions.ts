@@ -8,6 +8,18 @@ export function maskWhere({ width, height }: Omit<Plane, 'data'>, test: (index: 
   return { data, width, height };
 }
 
+/** A mask of the values from 128 up, and its area in pixels. */
+export function binarize({ data: values, width, height }: Plane) {
+  const data = new Uint8Array(values.length);
+  let area = 0;
+  for (let i = 0; i < data.length; i++) {
+    if (values[i]! < 128) continue;
+    data[i] = 1;
+    area++;
+  }
+  return { data, width, height, area };
+}
+
 function noteRuns(data: Uint8Array, value: number, from: number, end: number, starts: number[]) {
   for (let i = from; i < end; i++)
     if (data[i] === value && (i === from || data[i - 1] !== value)) starts.push(i);

@@ -1,15 +1,20 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { readPhoto } from '../intake/index.ts';
+import { getPixelBounds, keepLargestComponent, maskWhere } from '../raster/regions.ts';
 import { fitBackdrop } from './backdrop.ts';
 
 const PICTURE = { width: 400, height: 300 };
 
+async function fitSvg({ width, height }, shape) {
+  const svg = Buffer.from(`<svg width="${width}" height="${height}">${shape}</svg>`);
+  return fitBackdrop(await readPhoto(await sharp(svg).png().toBuffer()), PICTURE, null);
+}
+
 /** Fits a white backdrop with one grey horizontal band, and returns where the band starts in the picture. */
 async function measureBandTop({ width, height, bandTop, bandHeight = height }) {
-  const svg = `<svg width="${width}" height="${height}"><rect y="${bandTop}" width="${width}" height="${bandHeight}" fill="#666"/></svg>`;
-  const backdrop = await readPhoto(await sharp(Buffer.from(svg)).png().toBuffer());
-  const { data } = await fitBackdrop(backdrop, PICTURE, null);
+  const band = `<rect y="${bandTop}" width="${width}" height="${bandHeight}" fill="#666"/>`;
+  const { data } = await fitSvg({ width, height }, band);
   return data.findIndex((level) => level < 180) / data.length;
 }
 
@@ -30,4 +35,14 @@ test('a line painted on the floor is not taken for its start', async () => {
     0.8,
     2,
   );
+});
+
+test.each([
+  [3000, 600],
+  [600, 1500],
+])('a circle on a backdrop of %i × %i stays round', async (width, height) => {
+  const picture = await fitSvg({ width, height }, `<circle cx="50%" cy="65%" r="90" fill="#666"/>`);
+  const circle = keepLargestComponent(maskWhere(picture, (i) => picture.data[3 * i] < 180));
+  const bounds = getPixelBounds(circle.pixels, picture.width);
+  expect(bounds.width / bounds.height).toBeCloseTo(1, 1);
 });

@@ -10,10 +10,8 @@ import { borderShare, fragmentsIn, outlineIn } from './shape.ts';
 const MIN_CONFIDENCE = 0.45;
 /** Below this the outline is suspect whatever its neighbours show. */
 const FAIR_CONFIDENCE = 0.8;
-/** Below this a third of `MAX_DEVIATION` is suspect, and so is a lack of neighbours to compare with. */
-const GOOD_CONFIDENCE = 0.93;
-/** From this on the outline is right, and a deviation only means a photo from the wrong position. */
-const FULL_CONFIDENCE = 0.95;
+/** Below this a quarter of `MAX_DEVIATION` is suspect, and so is a lack of neighbours to compare with. */
+const GOOD_CONFIDENCE = 0.95;
 const MAX_DEVIATION = 0.06;
 const COLUMN_COUNT = 96;
 
@@ -29,19 +27,18 @@ const getNeighbours = <Item>(lap: Item[], index: number) => [
 export function assessOutlines(lap: (FrameFacts | null)[]) {
   const comparisons = compareWithNeighbours(lap);
   const confidences = lap.map((facts) => facts?.car?.confidence ?? 0);
+  const isUnreliable = confidences.map((confidence, index) => {
+    const deviation = comparisons[index]?.deviation ?? 0;
+    return confidence < (deviation > MAX_DEVIATION / 4 ? GOOD_CONFIDENCE : FAIR_CONFIDENCE);
+  });
   return fragmentsIn(lap).map((isFragment, index) => {
     const confidence = confidences[index]!;
-    const hasReliableNeighbours = Math.min(...getNeighbours(confidences, index)) >= FAIR_CONFIDENCE;
-    const comparison = hasReliableNeighbours ? comparisons[index]! : null;
-    const deviation = comparison?.deviation ?? 0;
-    const isUnconfirmed = !comparison && getNeighbours(lap, index).every(Boolean);
+    const comparison = getNeighbours(isUnreliable, index).includes(true) ? null : comparisons[index]!;
+    const isUnconfirmed =
+      confidence < GOOD_CONFIDENCE && !comparison && getNeighbours(lap, index).every(Boolean);
+    const deviates = comparison !== null && comparison.deviation > MAX_DEVIATION;
     const isLost = isFragment || confidence < MIN_CONFIDENCE;
-    const isSuspect =
-      isLost ||
-      confidence < FAIR_CONFIDENCE ||
-      deviation > MAX_DEVIATION ||
-      (confidence < GOOD_CONFIDENCE && (isUnconfirmed || deviation > MAX_DEVIATION / 3));
-    return { isLost, isSuspect, comparison };
+    return { isLost, isSuspect: isLost || isUnreliable[index]! || isUnconfirmed || deviates, comparison };
   });
 }
 
@@ -52,7 +49,7 @@ export function getUsableOutlines(lap: FrameFacts[]) {
   const usable = assessments.map(({ isSuspect }, index) => {
     const outline = outlines[index];
     if (!outline || borderShare(outline) > 0.2) return null;
-    return isSuspect && lap[index]!.car!.confidence < FULL_CONFIDENCE ? null : outline;
+    return isSuspect && lap[index]!.car!.confidence < GOOD_CONFIDENCE ? null : outline;
   });
   return usable.filter(Boolean).length > lap.length / 2 ? usable : outlines;
 }
