@@ -89,8 +89,7 @@ test('a marker follows the nose when a crop cuts it off in the side views', asyn
   const uncropped = markers.map((marker) => ({ ...marker, x: left + marker.x * width }));
   const errors = getMarkerErrors(layout, landmarks.frontBadge, uncropped);
   expect(errors.length).toBeGreaterThanOrEqual(5);
-  // Cut outlines give less accurate cameras. An unbounded hull would put the marker 10% off.
-  expect(Math.max(...errors)).toBeLessThan(0.04);
+  expect(Math.max(...errors)).toBeLessThan(MAX_ERROR);
 });
 
 test('a marker does not cross a step that no feature tracks confirm', async () => {

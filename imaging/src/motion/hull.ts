@@ -7,7 +7,7 @@ import { makeVolume, MAX_DISTANCE, type Volume } from './volume.ts';
 export type Silhouette = { camera: Camera; outlineDistance: Grid };
 
 /** Bounds the hull where the side views cut off the car's ends. In car lengths, with a margin for scale error. */
-const MAX_HALF_LENGTH = 0.54;
+const MAX_HALF_LENGTH = 0.515;
 
 /** The signed distance to a mask's outline, in image widths, negative inside. */
 export function getOutlineDistance({ data: coverage, width, height }: Grid): Grid {

@@ -1,4 +1,5 @@
-import { clamp, type Point } from '@lotlap/domain/geometry';
+import { clamp, type Point, type Rect } from '@lotlap/domain/geometry';
+import { boundsOf } from '../raster/paths.ts';
 import { Camera, type Pose, type Vector3 } from './camera.ts';
 import type { Grid } from './grid.ts';
 import { getOutline } from './outline.ts';
@@ -30,6 +31,8 @@ const ROLL_PENALTY = 10;
 
 const ITERATION_COUNT = 22;
 const MAX_FITTED_FRAMES = 18;
+/** As a fraction of the image's width. */
+const BORDER_WIDTH = 0.005;
 const DIRECTIONS = Array.from({ length: 16 }, (_, index) => ({
   x: Math.cos((index * Math.PI) / 8),
   y: Math.sin((index * Math.PI) / 8),
@@ -100,9 +103,29 @@ function minimizeCost<Name extends string>(
   return best.values;
 }
 
+/** Whether the image's left or right border cuts through an outline with these bounds. */
+const findClippedSides = ({ x, width }: Rect) => ({
+  left: x < BORDER_WIDTH,
+  right: x + width > 1 - BORDER_WIDTH,
+});
+
+/** The scale and offset that register the model to a clipped outline, by its height and its unclipped side. */
+function registerClipped(model: Rect, outline: Rect) {
+  const { left, right } = findClippedSides(outline);
+  const anchorFraction = left && right ? 0.5 : Number(left);
+  const getAnchorX = ({ x, width }: Rect) => x + anchorFraction * width;
+  const scale = outline.height / model.height;
+  return { scale, x: getAnchorX(outline) - scale * getAnchorX(model), y: outline.y - scale * model.y };
+}
+
 /** Finds the poses whose views of a box model best match the masks. `direction` is 1 for a clockwise lap. */
 export function estimatePoses(masks: Grid[], direction: 1 | -1): Pose[] {
   const outlines = masks.map((mask) => describeShape(getOutline(mask)));
+  const bounds = masks.map((mask) => boundsOf(getOutline(mask)));
+  const isClipped = bounds.map(findClippedSides).map(({ left, right }) => left || right);
+  const unclippedIndexes = [...masks.keys()].filter((index) => !isClipped[index]);
+  const stride = Math.ceil(unclippedIndexes.length / MAX_FITTED_FRAMES);
+  const fittedIndexes = unclippedIndexes.filter((_, position) => position % stride === 0);
   const aspect = masks[0]!.width / masks[0]!.height;
 
   function projectModel(model: Model, corners: Vector3[], index: number, deviation = NO_DEVIATION) {
@@ -111,30 +134,33 @@ export function estimatePoses(masks: Grid[], direction: 1 | -1): Pose[] {
     const { roll } = deviation;
     const pose = { bearing, elevation, distance, keystone: 0, roll, scale: 1, aspect: 1, x: 0, y: 0 };
     const camera = new Camera(pose);
-    const shape = describeShape(corners.map((corner) => camera.project(corner)));
+    const points = corners.map((corner) => camera.project(corner));
+    const shape = describeShape(points);
     const expected = outlines[index]!.support;
     const error = Math.sqrt(shape.support.reduce((sum, value, i) => sum + (value - expected[i]!) ** 2, 0));
-    return { pose, shape, error };
+    return { pose, points, shape, error };
   }
 
   function getModelError(model: Model) {
     const corners = getModelCorners(model);
-    const stride = Math.ceil(masks.length / MAX_FITTED_FRAMES);
-    return masks.reduce(
-      (sum, _, index) => (index % stride ? sum : sum + projectModel(model, corners, index).error),
-      0,
-    );
+    return fittedIndexes.reduce((sum, index) => sum + projectModel(model, corners, index).error, 0);
   }
 
   const starts = Array.from({ length: 31 }, (_, index) => ({
     ...getInitialValues(MODEL_RANGES),
-    firstBearing: index * 0.2 - 3,
+    // The first is 0, which therefore wins when every frame is clipped.
+    firstBearing: index <= 15 ? index * 0.2 : index * 0.2 - 6.2,
   }));
   const errors = starts.map(getModelError);
   const model = minimizeCost(MODEL_RANGES, starts[errors.indexOf(Math.min(...errors))]!, getModelError);
   const corners = getModelCorners(model);
 
   return outlines.map(({ x, y, size }, index) => {
+    if (isClipped[index]) {
+      const { pose, points } = projectModel(model, corners, index);
+      const registration = registerClipped(boundsOf(points), bounds[index]!);
+      return { ...pose, ...registration, aspect, y: registration.y * aspect };
+    }
     const deviation = minimizeCost(
       DEVIATION_RANGES,
       NO_DEVIATION,
