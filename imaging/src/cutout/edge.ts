@@ -7,10 +7,6 @@ import { measureContrast, type Rgb, sampleRgb } from '../raster/picture.ts';
 const STEP_LENGTH = 0.001;
 /** Candidates on each side of the model's outline. */
 const MAX_STEPS = 12;
-/** The cost of an offset of `MAX_STEPS`. The strongest edge has a gain of 1. */
-const OFFSET_COST = 0.7;
-/** Moving the underside inwards costs this much more, or the edge of the paint would win over a black sill's. */
-const UNDERSIDE_INWARD_FACTOR = 2;
 /** A colour step of this many levels has a gain of 0.5, so that a faint edge can beat a strong one further off. */
 const HALF_GAIN_CONTRAST = 14;
 /** The cost of a change in offset of 0, 1 and 2 steps between consecutive points. */
@@ -30,12 +26,10 @@ function computeCandidateCosts(photo: Rgb, { x, y }: Point, normal: Point, stepP
     const offsetPx = (k - MAX_STEPS - span) * stepPx;
     sampleRgb(photo, x + normal.x * offsetPx, y + normal.y * offsetPx, colors, 3 * k);
   }
-  const inwardCost = OFFSET_COST * (1 + UNDERSIDE_INWARD_FACTOR * Math.max(0, normal.y));
   for (let k = 0; k < costs.length; k++) {
     const offset = k / MAX_STEPS - 1;
     const contrast = measureContrast(colors, k, k + 2 * span);
-    costs[k] =
-      (offset < 0 ? inwardCost : OFFSET_COST) * offset ** 2 - contrast / (contrast + HALF_GAIN_CONTRAST);
+    costs[k] = offset ** 2 - contrast / (contrast + HALF_GAIN_CONTRAST);
   }
   return costs;
 }
