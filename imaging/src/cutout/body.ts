@@ -13,8 +13,8 @@ export type Body = {
   size: number;
 };
 
-export function findBody(mask: Plane): Body {
-  const radius = OPENING_RADIUS * Math.sqrt(keepLargestComponent(mask).pixels.length);
+export function findBody(mask: Plane, subjectArea = keepLargestComponent(mask).pixels.length): Body {
+  const radius = OPENING_RADIUS * Math.sqrt(subjectArea);
   const depth = distanceTo(mask, 0);
   const coreDistance = distanceTo(keepLargestComponent(maskWhere(mask, (i) => depth[i]! > radius)), 1);
   const body = keepLargestComponent(maskWhere(mask, (i) => mask.data[i] && coreDistance[i]! <= radius + 1));

@@ -36,7 +36,9 @@ function computeCandidateCosts(photo: Rgb, { x, y }: Point, normal: Point, stepP
 
 /** Moves a model's outline onto the nearest continuous edge in the photo. */
 export function snapToEdges(coarse: Path, photo: Rgb, carSize: number): Path {
-  const path = smoothed(respaced(coarse, Math.max(1.5, carSize / 300)), 12);
+  // Offsets change only gradually, so ripple in the coarse outline would remain in the result.
+  const withoutRipple = smoothed(respaced(coarse, Math.max(1.5, carSize / 130)), 25);
+  const path = smoothed(respaced(withoutRipple, Math.max(1.5, carSize / 300)), 3);
   const normals = normalsOf(path);
   const stepPx = STEP_LENGTH * carSize;
   const costs = path.map((point, i) => computeCandidateCosts(photo, point, normals[i]!, stepPx));

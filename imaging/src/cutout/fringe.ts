@@ -55,29 +55,32 @@ export function removeFringe(silhouette: Plane, photo: Rgb): Plane {
   const { width, height } = silhouette;
   const image = resizeNearest(photo, silhouette);
   const car = binarize(silhouette);
+  if (car.area === 0) return silhouette;
   const carSize = Math.sqrt(car.area);
   const [firstIndex, lastIndex] = [car.data.indexOf(1), car.data.lastIndexOf(1)];
   const upperEnd = firstIndex + UPPER_FRACTION * (lastIndex - firstIndex);
   const roofEnd = firstIndex + ROOF_FRACTION * (lastIndex - firstIndex);
   const maxDepth = MAX_DEPTH * carSize;
   const depth = distanceTo(car, 0);
-  const distance = distanceTo(car, 1);
+  const upperRows = { width, height: Math.ceil(upperEnd / width) };
+  const distance = distanceTo({ ...upperRows, data: car.data.subarray(0, width * upperRows.height) }, 1);
 
   const carColors = createHistogram(image);
   const stripColors = times(STRIP_COUNT, () => createHistogram(image));
   const getBackgroundColors = (i: number) => stripColors[Math.floor(((i % width) * STRIP_COUNT) / width)]!;
-  for (let i = 0; i < depth.length; i++) {
+  // One pixel in three is enough for the histograms.
+  for (let i = 0; i < depth.length; i += 3) {
     if (depth[i]! > maxDepth / 2) carColors.addPixel(i);
     else if (i < upperEnd && distance[i]! > 2 && distance[i]! < maxDepth) getBackgroundColors(i).addPixel(i);
   }
 
-  const backgroundLogOdds = new Float32Array(depth.length);
+  const backgroundLogOdds = new Float32Array(distance.length);
   for (let i = 0; i < upperEnd; i++) {
     if (depth[i]! > maxDepth + 4 || distance[i]! > 4) continue;
     backgroundLogOdds[i] = Math.log(getBackgroundColors(i).getFrequency(i) / carColors.getFrequency(i));
   }
-  const smoothLogOdds = blurred({ data: backgroundLogOdds, width, height }, 1).data;
-  const patches = maskWhere(car, (i) => car.data[i] && smoothLogOdds[i]! > MIN_PIXEL_LOG_ODDS);
+  const smoothLogOdds = blurred({ ...upperRows, data: backgroundLogOdds }, 2, 1).data;
+  const patches = maskWhere(upperRows, (i) => car.data[i] && smoothLogOdds[i]! > MIN_PIXEL_LOG_ODDS);
   const data = new Uint8Array(silhouette.data);
   for (const { pixels, touchesBorder } of piecesOf(patches)) {
     const patchDepth = pixels.reduce((maximum, i) => Math.max(maximum, depth[i]!), 0);

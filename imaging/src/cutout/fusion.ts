@@ -8,7 +8,6 @@ import {
   maskWhere,
   meanOver,
   measureContact,
-  measureSoftIou,
   piecesOf,
 } from '../raster/regions.ts';
 import { type Body, findBody, getRelativeY, isMirror } from './body.ts';
@@ -64,8 +63,12 @@ function closeSlits({ data, ...size }: Plane): Plane {
 
 /** The fraction of the cutter's foreground that the finder also has. */
 function measureAgreement({ finder, cutter }: ProbabilityMaps) {
-  const intersection = cutter.data.map((value, i) => Math.min(value, finder.data[i]!));
-  return measureSoftIou(intersection, cutter.data);
+  let [intersection, total] = [0, 1];
+  for (let i = 0; i < cutter.data.length; i++) {
+    intersection += Math.min(cutter.data[i]!, finder.data[i]!);
+    total += cutter.data[i]!;
+  }
+  return intersection / total;
 }
 
 /** The cutter dominates, unless the finder lacks much of its foreground. */

@@ -13,7 +13,7 @@ const DETAIL_WIDTH_PX = 4096;
 const MIN_AREA = 12;
 
 /** The region at full detail. Edges lie in the same place in any colour space, so none is converted. */
-export const detailOf = (photo: Photo, region: Region) =>
+const decodeRegion = (photo: Photo, region: Region) =>
   toRgb(stretched(openPhoto(photo, { ignoreIcc: true }).extract(region), narrowed(region, DETAIL_WIDTH_PX)));
 
 /** From pixels of a picture that shows the region to fractions of the whole photo. */
@@ -21,8 +21,12 @@ export const regionToPhoto = (picture: Size, region: Region, photo: Size) =>
   chain(toFractions(picture), toPixels(region), shift(region.left, region.top), toFractions(photo));
 
 /** The car's outline and then its holes, in fractions of the photo. */
-export function traceOutline(probability: Plane, detail: Rgb, region: Region, photo: Size) {
-  const silhouette = addUnderbody(removeFringe(extractSilhouette(probability), detail), detail);
+export async function traceOutline(probability: Plane, photo: Photo, region: Region) {
+  // The photo decodes on another thread meanwhile.
+  const decoding = decodeRegion(photo, region);
+  const coarseSilhouette = extractSilhouette(probability);
+  const detail = await decoding;
+  const silhouette = addUnderbody(removeFringe(coarseSilhouette, detail), detail);
   const coarsePaths = tracePaths(silhouette, 127.5)
     .filter((path, i) => (i === 0 ? areaOf(path) : -areaOf(path)) > MIN_AREA)
     .map((path) => mapPoints(chain(toFractions(silhouette), toPixels(detail)), path));

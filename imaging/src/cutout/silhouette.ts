@@ -96,7 +96,7 @@ function saturateAwayFromEdge({ data, width }: Plane, { data: car }: Plane) {
 export function extractSilhouette(fused: Plane): Plane {
   const probability = { ...fused, data: new Uint8Array(fused.data) };
   const subject = keepLargestComponent(binarize(probability));
-  const body = measureBody(findBody(subject));
+  const body = measureBody(findBody(subject, subject.pixels.length));
   removeClutter(probability, subject, body);
   connectMirrors(probability, body);
   const car = keepLargestComponent(binarize(probability));

@@ -3,6 +3,7 @@ import type { Size } from '@lotlap/domain/geometry';
 import { MAX_PHOTO_PIXELS } from '@lotlap/domain/limits';
 import { Refusal } from '@lotlap/domain/problem';
 import sharp from 'sharp';
+import { toRgb } from '../raster/picture.ts';
 import { createPool, threaded } from '../threads/index.ts';
 import { openPhoto, type Photo } from './photo.ts';
 
@@ -54,13 +55,18 @@ export async function uprightJpeg(source: Buffer | string, maxSide: number): Pro
   return { data, width: info.width, height: info.height };
 }
 
+/** Upright pixels in the photo's own colour space, which is faster than converting them. Never enlarged. */
+export const decodeReduced = (photo: Photo, maxSide: number) =>
+  toRgb(
+    openPhoto(photo, { ignoreIcc: true }).resize(maxSide, maxSide, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    }),
+  ).catch(refuseUnreadable);
+
 /** The upright size of a photo that decodes to its last row. */
 export async function inspectPhoto(path: string): Promise<Size> {
   const photo = await readPhoto(path);
-  await openPhoto(photo, { ignoreIcc: true })
-    .resize(MIN_SIDE_PX, MIN_SIDE_PX, { fit: 'fill' })
-    .raw()
-    .toBuffer()
-    .catch(refuseUnreadable);
+  await decodeReduced(photo, MIN_SIDE_PX);
   return { width: photo.width, height: photo.height };
 }

@@ -27,11 +27,12 @@ export function narrowed({ width, height }: Size, maxWidth: number): Size {
   return { width: maxWidth, height: Math.max(1, Math.round((height * maxWidth) / width)) };
 }
 
+export const getLuma = (rgb: Uint8Array, index: number) =>
+  0.299 * rgb[index * 3]! + 0.587 * rgb[index * 3 + 1]! + 0.114 * rgb[index * 3 + 2]!;
+
 export function lumaOf({ data, width, height }: Rgb): Plane<Float32Array> {
   const luma = new Float32Array(width * height);
-  for (let i = 0; i < luma.length; i++) {
-    luma[i] = 0.299 * data[i * 3]! + 0.587 * data[i * 3 + 1]! + 0.114 * data[i * 3 + 2]!;
-  }
+  for (let i = 0; i < luma.length; i++) luma[i] = getLuma(data, i);
   return { data: luma, width, height };
 }
 

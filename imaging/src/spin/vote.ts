@@ -1,6 +1,6 @@
 import { invert, type Size } from '@lotlap/domain/geometry';
 import { fuseProbabilities, type ProbabilityMaps } from '../cutout/fusion.ts';
-import { detailOf, regionToPhoto, traceOutline } from '../cutout/outline.ts';
+import { regionToPhoto, traceOutline } from '../cutout/outline.ts';
 import type { Cutout } from '../cutout/stored.ts';
 import type { Photo } from '../intake/photo.ts';
 import { chain, mapPoints } from '../raster/affine.ts';
@@ -70,6 +70,6 @@ export async function applyNeighbourVote(photo: Photo, cutout: Cutout, neighbour
   const probability = fuseProbabilities(cutout);
   for (const pixels of toRemove) fillPixels(probability.data, pixels, 0);
   for (const pixels of toAdd) fillPixels(probability.data, pixels, 255);
-  const revised = traceOutline(probability, await detailOf(photo, region), region, photo);
+  const revised = await traceOutline(probability, photo, region);
   return areaOf(revised[0] ?? []) > MIN_KEPT_AREA * areaOf(paths[0]!) ? revised : paths;
 }
