@@ -4,6 +4,11 @@ import { headingOf } from '@lotlap/domain';
 import { createHttpApi } from '@/api/http';
 import type { Api, ApiFactory } from '@/api/types';
 
+/** Scripts and tests share the machine with the server, so they allow longer than the app does. */
+const SCRIPT_TIMEOUT_MS = 120_000;
+
+export const createScriptApi = (baseUrl: string) => createHttpApi(baseUrl, SCRIPT_TIMEOUT_MS);
+
 /** Polls until `check` gives something. */
 export async function until<Found>(check: () => Found | Promise<Found>, limitMs = 280_000) {
   for (const deadline = Date.now() + limitMs; Date.now() < deadline; await sleep(100)) {
@@ -22,7 +27,7 @@ export async function signIn(
   codesFor: (email: string) => string[],
   email: string,
 ) {
-  const factory = typeof server === 'string' ? createHttpApi(server) : server;
+  const factory = typeof server === 'string' ? createScriptApi(server) : server;
   const { auth } = apiWith(factory, null);
   const earlier = codesFor(email).length;
   await auth.requestCode(email);

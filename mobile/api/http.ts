@@ -7,9 +7,9 @@ import type { ApiFactory, FilePart } from './types';
 const FEED_REPLY_MS = 60_000;
 
 export const createHttpApi =
-  (baseUrl: string): ApiFactory =>
+  (baseUrl: string, timeoutMs?: number): ApiFactory =>
   (listener) => {
-    const { call, send } = createHttpClient(baseUrl, listener);
+    const { call, send } = createHttpClient(baseUrl, listener, timeoutMs);
     const list = async <Item>(url: string) => (await call<{ items: Item[] }>('GET', url)).items;
     const sendFeed = <Reply>(url: string, file: FilePart, columns?: ColumnMatch) =>
       send<Reply>(url, { columns: JSON.stringify(columns) }, file, { replyMs: FEED_REPLY_MS });

@@ -4,16 +4,16 @@ import { ApiError } from '@/api/error';
 import { PATHS } from '@/api/paths';
 import type { ApiListener, FilePart, Transfer } from '@/api/types';
 
-/** The whole of a JSON call, or a transfer's longest time without progress. */
-const TIMEOUT_MS = 10_000;
+const DEFAULT_TIMEOUT_MS = 10_000;
 
-export function createHttpClient(baseURL: string, listener: ApiListener) {
+/** `timeoutMs` limits the whole of a JSON call, and a transfer's time without progress. */
+export function createHttpClient(baseURL: string, listener: ApiListener, timeoutMs = DEFAULT_TIMEOUT_MS) {
   const client = create({ baseURL });
 
   client.interceptors.request.use((request) => {
     const token = listener.token();
     if (token) request.headers.Authorization = `Bearer ${token}`;
-    if (!request.signal) request.timeout ||= TIMEOUT_MS;
+    if (!request.signal) request.timeout ||= timeoutMs;
     return request;
   });
 
@@ -48,7 +48,7 @@ export function createHttpClient(baseURL: string, listener: ApiListener) {
     url: string,
     fields: Record<string, string | number | undefined>,
     file: FilePart,
-    { signal, replyMs = TIMEOUT_MS }: Transfer & { replyMs?: number } = {},
+    { signal, replyMs = timeoutMs }: Transfer & { replyMs?: number } = {},
   ) {
     const form = new FormData();
     for (const [name, value] of Object.entries(fields))
@@ -61,7 +61,7 @@ export function createHttpClient(baseURL: string, listener: ApiListener) {
       listener.onReachable(false);
       abort();
     };
-    let watchdog = setTimeout(stall, TIMEOUT_MS);
+    let watchdog = setTimeout(stall, timeoutMs);
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
     try {
@@ -70,7 +70,7 @@ export function createHttpClient(baseURL: string, listener: ApiListener) {
         onUploadProgress: ({ progress = 0 }) => {
           if (transfer.signal.aborted) return;
           clearTimeout(watchdog);
-          watchdog = setTimeout(stall, progress < 1 ? TIMEOUT_MS : replyMs);
+          watchdog = setTimeout(stall, progress < 1 ? timeoutMs : replyMs);
         },
       });
       return response.data;

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { apiWith, signIn, until, untilProcessed, uploadLap } from '@lotlap/dev/client';
+import { apiWith, createScriptApi, signIn, until, untilProcessed, uploadLap } from '@lotlap/dev/client';
 import { TEST_LOGINS } from '@lotlap/dev/logins';
 import { createMemoryApi } from '@lotlap/dev/memory-api/index';
 import { sampleLap } from '@lotlap/dev/sample/index';
 import { vehicleDetailSchema } from '@lotlap/domain';
 import { describe, expect, test, vi } from 'vitest';
-import { createHttpApi } from '@/api/http';
 import { anyPhoto, exterior } from '../support/photos.ts';
 import { newCar } from '../support/seed.ts';
 import { useServer } from '../support/use-server.ts';
@@ -20,7 +19,7 @@ async function realServer() {
   };
   return {
     name: 'the real server',
-    factory: createHttpApi(server.url),
+    factory: createScriptApi(server.url),
     codesFor: server.mailbox.codesFor,
     email: dealer.email,
     capturedVehicle,

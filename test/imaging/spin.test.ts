@@ -89,7 +89,10 @@ describe('the finished picture', () => {
     const photo = await toRgb(sharp(await frames[9].photo()));
     const picture = await toRgb(sharp(await previewFrame({ ...lap, frames: [frames[9]] }, 0)));
     const [transform] = spinLayout({ ...lap, frames: [frames[9]] }).transforms;
-    const changes = Array.from({ length: 40 }, (_, k) => ({ x: 0.3 + k / 100, y: 0.53 + (k % 8) / 100 })).flatMap((point) => {
+    const changes = Array.from({ length: 40 }, (_, k) => ({
+      x: 0.3 + k / 100,
+      y: 0.53 + (k % 8) / 100,
+    })).flatMap((point) => {
       const shot = colourAt(photo, mapPoint(invert(transform), point));
       return colourAt(picture, point).map((level, c) => Math.abs(level - shot[c]));
     });

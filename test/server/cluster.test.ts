@@ -1,9 +1,8 @@
 import { openAsBlob } from 'node:fs';
-import { apiWith, until, untilProcessed } from '@lotlap/dev/client';
+import { apiWith, createScriptApi, until, untilProcessed } from '@lotlap/dev/client';
 import { sampleLap } from '@lotlap/dev/sample/index';
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
-import { createHttpApi } from '@/api/http';
 import { openCluster } from '../support/cluster.ts';
 import { caller } from '../support/dealers.ts';
 import { findTool } from '../support/needs.ts';
@@ -21,7 +20,7 @@ await Promise.all([1, 2, 3].map(() => cluster.startWorker()));
 const dealer = await cluster.addDealer();
 
 test('two APIs and three workers make the same tour as one process, and delete all of it', async () => {
-  const apis = servers.map(({ url }) => apiWith(createHttpApi(url), dealer.token));
+  const apis = servers.map(({ url }) => apiWith(createScriptApi(url), dealer.token));
   const { id, publicSlug } = await dealer.addSampleVehicle('captured');
   await Promise.all(
     sampleLap
