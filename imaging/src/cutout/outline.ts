@@ -2,7 +2,7 @@ import type { Size } from '@lotlap/domain/geometry';
 import { openPhoto, type Photo } from '../intake/photo.ts';
 import { chain, mapPoints, shift, toFractions, toPixels } from '../raster/affine.ts';
 import { areaOf, tracePaths } from '../raster/paths.ts';
-import { narrowed, type Plane, type Region, type Rgb, stretched, toRgb } from '../raster/picture.ts';
+import { narrowed, type Plane, type Region, stretched, toRgb } from '../raster/picture.ts';
 import { snapToEdges } from './edge.ts';
 import { removeFringe } from './fringe.ts';
 import { extractSilhouette } from './silhouette.ts';
