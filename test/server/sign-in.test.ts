@@ -1,5 +1,6 @@
 import { until } from '@lotlap/dev/client';
 import { beforeEach, expect, test } from 'vitest';
+import { startEntry } from '../support/processes.ts';
 import { useServer } from '../support/use-server.ts';
 
 const server = await useServer({ worker: false });
@@ -57,6 +58,26 @@ test('a code ends after ten minutes or five wrong guesses', async () => {
 
 test('one address gets five mails in ten minutes', async () => {
   expect(count(await statuses(9, () => server.call('POST', '/auth/code', { email })), 429)).toBe(4);
+});
+
+const exhaustDailyLimit = () =>
+  server.sql(`insert into throttles (key, count, reset_at) values ($1, 20, now() + interval '24 hours')`, [
+    `mail today ${email}`,
+  ]);
+
+test('a 429 gives the seconds until the limit resets in Retry-After', async () => {
+  await exhaustDailyLimit();
+  const { status, headers } = await server.call('POST', '/auth/code', { email });
+  expect(status).toBe(429);
+  expect(Math.round(Number(headers.get('retry-after')) / 3600)).toBe(24);
+});
+
+test("the admin command clears an address's limits", async () => {
+  await exhaustDailyLimit();
+  const { DATABASE_URL, MEDIA_DIR } = server.services.settings;
+  const args = ['clear-sign-in-limits', '--email', email.toUpperCase()];
+  expect(await startEntry('admin', { DATABASE_URL, MEDIA_DIR }, args).exited).toBe(0);
+  expect((await verify(await newCode())).status).toBe(200);
 });
 
 test('guesses from one network are limited across addresses', async () => {

@@ -1,22 +1,29 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, Refusal, type Session, WRONG_CODE_MESSAGE } from '@lotlap/domain';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import type { Db } from '../db/connect.ts';
 import { inSeconds } from '../db/query.ts';
 import { signInCodes, users } from '../db/schema/index.ts';
 import type { Needs } from '../services.ts';
 import { presentUser } from '../staff/staff.ts';
 import { CODE_LIFETIME_MINUTES } from './code-sender.ts';
 import { issueCredential } from './credentials.ts';
-import { type Limit, networkOf, refund, spend } from './throttle.ts';
+import { clearLimits, type Limit, networkOf, refund, spend } from './throttle.ts';
 
 const MAX_GUESSES = 5;
 
-const mailLimits = (email: string, ip: string): Limit[] => [
-  { key: `mail from ${networkOf(ip)}`, max: 30, minutes: 10 },
+const getAddressLimits = (email: string): Limit[] => [
   { key: `mail to ${email}`, max: 5, minutes: 10 },
   { key: `mail today ${email}`, max: 20, minutes: 24 * 60 },
 ];
+const mailLimits = (email: string, ip: string): Limit[] => [
+  { key: `mail from ${networkOf(ip)}`, max: 30, minutes: 10 },
+  ...getAddressLimits(email),
+];
 const guessLimit = (ip: string): Limit => ({ key: `guess from ${networkOf(ip)}`, max: 60, minutes: 10 });
+
+/** Lets `email` request codes again. The limits per network stay. */
+export const clearSignInLimits = (db: Db, email: string) => clearLimits(db, getAddressLimits(email));
 
 /** Returns `{ sent }` without waiting for the mail, so that a known address answers no slower than an unknown one. */
 export async function sendCode(

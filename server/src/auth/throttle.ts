@@ -14,9 +14,19 @@ export function networkOf(ip: string) {
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
-function waitText(until: Date) {
-  const minutes = Math.max(1, Math.ceil((until.getTime() - Date.now()) / 60_000));
+function formatDuration(seconds: number) {
+  const minutes = Math.ceil(seconds / 60);
   return minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} min`;
+}
+
+export class RateLimitExceeded extends Refusal {
+  readonly retryAfterSeconds: number;
+
+  constructor(resetAt: Date) {
+    const seconds = Math.max(1, Math.ceil((resetAt.getTime() - Date.now()) / 1000));
+    super('too_many', `Too many tries. Try again in ${formatDuration(seconds)}`);
+    this.retryAfterSeconds = seconds;
+  }
 }
 
 /** Counts a use against each limit in turn. The counts are in PostgreSQL, so they hold across processes. */
@@ -37,7 +47,7 @@ export async function spend(db: Db, limits: Limit[]) {
         .returning(),
       'Limit',
     );
-    if (count > max) throw new Refusal('too_many', `Too many tries. Try again in ${waitText(resetAt)}`);
+    if (count > max) throw new RateLimitExceeded(resetAt);
   }
 }
 
@@ -47,4 +57,9 @@ export async function refund(db: Db, limits: Limit[]) {
     .update(throttles)
     .set({ count: sql`greatest(${throttles.count} - 1, 0)` })
     .where(inArray(throttles.key, keys));
+}
+
+export async function clearLimits(db: Db, limits: Limit[]) {
+  const keys = limits.map(({ key }) => key);
+  await db.delete(throttles).where(inArray(throttles.key, keys));
 }

@@ -1,5 +1,6 @@
 import { type Problem, PROBLEM_STATUS, Refusal } from '@lotlap/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { RateLimitExceeded } from '../auth/throttle.ts';
 import { describeError } from '../log.ts';
 import { isDiskFull, MissingFile } from '../storage/storage.ts';
 
@@ -31,6 +32,7 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   if (status >= 500 && !(error instanceof Refusal))
     request.log.error({ err: error, req: request }, 'A request failed');
   if (status === 503) reply.header('retry-after', '2');
+  if (error instanceof RateLimitExceeded) reply.header('retry-after', error.retryAfterSeconds);
   return reply
     .code(status)
     .type('application/json')

@@ -4,6 +4,7 @@ import { bundles, type VehicleRow } from '../db/schema/index.ts';
 import type { Stores } from '../services.ts';
 import type { Storage } from '../storage/storage.ts';
 import { keyOf } from './files.ts';
+import { tryLockForSweep } from './sweep-lock.ts';
 
 /*
  * Files follow rows. A bundle's row is written before its files, so a crash leaves nothing unrecorded.
@@ -73,10 +74,11 @@ export const withVehicleBundle = <Result>(
 
 const SWEEP_BATCH = 50;
 
-/** Removes the files of every marked bundle that nothing uses. */
+/** Removes the files of every marked bundle that nothing uses, unless a backup has paused the sweep. */
 export async function sweepBundles({ db, storage }: Stores) {
   for (let checked = SWEEP_BATCH; checked === SWEEP_BATCH;) {
     checked = await db.transaction(async (tx) => {
+      if (!(await tryLockForSweep(tx))) return 0;
       const due = tx
         .select({ id: bundles.id })
         .from(bundles)
