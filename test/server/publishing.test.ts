@@ -66,6 +66,31 @@ test('a hotspot is mapped onto the finished picture, and follows the car only on
   expect((await get(hotspot.photoUrl)).status).toBe(200);
 });
 
+test("publishing again stops serving a deleted hotspot's close-up, and no other", async () => {
+  const { id, tourUrl } = await addSampleVehicle();
+  for (const title of ['Deleted', 'Kept']) {
+    const { remoteKey: photoKey } = await api.vehicles.upload(id, { kind: 'closeup' }, await anyPhoto());
+    await api.hotspots.add(id, {
+      target: 'exterior',
+      frameIndex: 0,
+      x: 0.5,
+      y: 0.5,
+      type: 'damage',
+      title,
+      photoKey,
+    });
+  }
+  await api.vehicles.publish(id);
+  const [deleted, kept] = (await manifestAt(tourUrl)).hotspots;
+  expect((await get(deleted.photoUrl)).status).toBe(200);
+
+  await api.hotspots.remove(deleted.id);
+  await api.vehicles.publish(id);
+
+  expect((await get(deleted.photoUrl)).status).toBe(404);
+  expect((await get(kept.photoUrl)).status).toBe(200);
+});
+
 test.each(['unpublish', 'remove'])(
   'after %s the tour is unavailable and its pictures answer 404',
   async (action) => {

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { Refusal, requireAllowed, zoomLevels } from '@lotlap/domain';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import type { Db } from '../db/connect.ts';
-import { daysAgo } from '../db/query.ts';
+import { daysAgo, isAnyOf } from '../db/query.ts';
 import { publicBundles, snapshots, type TourContent, type VehicleRow } from '../db/schema/index.ts';
 import { announce } from '../deliveries/announce.ts';
 import { enqueueFairly } from '../jobs/fairness.ts';
@@ -21,6 +21,15 @@ const sourcesOf = ({ spin, panorama, hotspots }: Parts) => [
   hotspots,
 ];
 
+/** A removed close-up may show something private, so it gets no `RETIRED_DAYS` of grace. */
+async function revokeRemovedCloseups(tx: Db, previous: TourContent, next: TourContent) {
+  const nextBundles = bundlesOf(next);
+  const removedBundles = previous.hotspots
+    .flatMap(({ photoBundle }) => photoBundle ?? [])
+    .filter((bundle) => !nextBundles.includes(bundle));
+  await tx.delete(publicBundles).where(isAnyOf(publicBundles.bundle, removedBundles));
+}
+
 async function swapSnapshot(tx: Db, vehicle: VehicleRow, content: TourContent) {
   const vehicleId = vehicle.id;
   const version = vehicle.version + 1;
@@ -29,6 +38,7 @@ async function swapSnapshot(tx: Db, vehicle: VehicleRow, content: TourContent) {
   await tx.insert(snapshots).values({ vehicleId, version, facts: factsOf(vehicle), content, picturesAt });
   if (!content.tracked) await enqueueFairly(tx, vehicle.dealershipId, 'track_hotspots', { vehicleId });
 
+  if (previous) await revokeRemovedCloseups(tx, previous.content, content);
   const maxWidth = zoomLevels(content.spin, content.resolution).at(-1)!.width;
   await tx
     .update(publicBundles)
