@@ -13,12 +13,23 @@ export function describeError(error: unknown) {
   return root instanceof Error ? root.message : String(root);
 }
 
+type SerializedError = { message: string; stack?: string; cause?: SerializedError };
+
+const MAX_CAUSE_DEPTH = 4;
+
+function serializeError(error: unknown, depth = 0): SerializedError {
+  const root = rootOf(error);
+  if (!(root instanceof Error)) return { message: String(root) };
+  const cause = root.cause && depth < MAX_CAUSE_DEPTH ? serializeError(root.cause, depth + 1) : undefined;
+  return { message: root.message, stack: root.stack, cause };
+}
+
 export const createLog = (level: string, destination?: DestinationStream) =>
   pino(
     {
       level,
       serializers: {
-        err: (error: unknown) => ({ message: describeError(error), stack: (rootOf(error) as Error)?.stack }),
+        err: (error: unknown) => serializeError(error),
         // The query can hold a pass.
         req: ({ method, url, ip }: FastifyRequest) => ({ method, path: url.split('?')[0], ip }),
       },

@@ -1,7 +1,7 @@
 import { openAsBlob } from 'node:fs';
 import { until } from '@lotlap/dev/client';
 import { sampleLap } from '@lotlap/dev/sample/index';
-import { afterEach, describe, expect, test } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { deliverJob } from '../../server/src/deliveries/deliver.job.ts';
 import { analyseFrameJob } from '../../server/src/frames/analyse.job.ts';
 import { attempt } from '../../server/src/jobs/attempts.ts';
@@ -66,6 +66,26 @@ test('the late cut-out of a replaced photo does not queue the spin a second time
   await lateAnalysis;
 
   expect(await listJobs('compose_spin')).toHaveLength(1);
+});
+
+test('a cut-out whose vehicle is deleted meanwhile logs no warning', async () => {
+  const { id } = await addVehicle();
+  const { remoteKey } = await api.vehicles.upload(id, exterior(0), await anyPhoto());
+  const log = { warn: vi.fn() };
+
+  const held = writes.holdNext(/cutout/);
+  const analysis = attempt(
+    { ...server.services, log },
+    analyseFrameJob,
+    { photoBundle: remoteKey.split('/')[0] },
+    1,
+  );
+  const release = await held;
+  await api.vehicles.remove(id);
+  release();
+  await analysis;
+
+  expect(log.warn).not.toHaveBeenCalled();
 });
 
 describe('after its last allowed start ends in a crash', () => {

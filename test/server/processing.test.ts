@@ -4,6 +4,7 @@ import { until, untilProcessed } from '@lotlap/dev/client';
 import { sampleLap } from '@lotlap/dev/sample/index';
 import sharp from 'sharp';
 import { afterEach, expect, test } from 'vitest';
+import { StorageUnavailable } from '../../server/src/storage/storage.ts';
 import { anyPhoto, exterior } from '../support/photos.ts';
 import { ROOT } from '../support/prepared.ts';
 import { orphanFiles, watchWrites } from '../support/storage.ts';
@@ -96,6 +97,22 @@ test('a full disk fails the spin with that cause, leaves the live tour whole, an
   writes.onPut();
   await api.vehicles.saveSpin(id, AS_SHOT);
   expect(await untilProcessed(api, id)).toMatchObject({ status: 'ready', live: true, spin: { error: null } });
+});
+
+test('a Save succeeds when storage returns after six attempts', async () => {
+  const { id } = await addSampleVehicle('captured');
+  writes.onPut(async () => {
+    const earlyAttempts = await server.sql(
+      `select from graphile_worker.jobs where task_identifier = 'compose_spin' and attempts <= 6`,
+    );
+    if (earlyAttempts.length > 0) throw new StorageUnavailable('unreachable');
+  });
+  await api.vehicles.saveSpin(id, AS_SHOT);
+  await until(async () => {
+    await server.skipWaits();
+    return (await api.vehicles.get(id)).status !== 'processing';
+  });
+  expect((await api.vehicles.get(id)).status).toBe('ready');
 });
 
 test('a change of resolution alone keeps the pictures', async () => {

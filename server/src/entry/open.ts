@@ -24,7 +24,7 @@ export async function openStores({
     (error: Error) => {
       throw new Refusal(
         'unavailable',
-        `Cannot use ${S3_URL ? 'S3_URL' : 'MEDIA_DIR'}: ${describeError(error.cause ?? error)}.`,
+        `Cannot use ${S3_URL ? 'S3_URL' : 'MEDIA_DIR'}: ${describeError(error)}.`,
       );
     },
   );

@@ -2,11 +2,11 @@ import { type Problem, PROBLEM_STATUS, Refusal } from '@lotlap/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { RateLimitExceeded } from '../auth/throttle.ts';
 import { describeError } from '../log.ts';
-import { isDiskFull, MissingFile } from '../storage/storage.ts';
+import { isDiskFull, MissingFile, StorageUnavailable } from '../storage/storage.ts';
 
 export const MAX_JSON_BYTES = 64 * 1024;
 
-const LOST_CONNECTION = /ECONNREFUSED|ECONNRESET|EPIPE|connection|database system is|fetch failed/i;
+const LOST_CONNECTION = /ECONNREFUSED|ECONNRESET|EPIPE|connection|database system is/i;
 
 function problemOf(error: FastifyError, requestId: string): Problem {
   if (error instanceof Refusal) return error;
@@ -17,7 +17,7 @@ function problemOf(error: FastifyError, requestId: string): Problem {
   if (statusCode < 500) return { code: statusCode === 404 ? 'not_found' : 'invalid', message };
   if (isDiskFull(error))
     return { code: 'unavailable', message: "The server's storage is full. Try again later" };
-  if (LOST_CONNECTION.test(describeError(error))) {
+  if (error instanceof StorageUnavailable || LOST_CONNECTION.test(describeError(error))) {
     return {
       code: 'unavailable',
       message: 'The server cannot reach its database or storage. Try again shortly',

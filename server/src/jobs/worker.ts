@@ -4,6 +4,7 @@ import { connectDatabase } from '../db/connect.ts';
 import { deliverJob } from '../deliveries/deliver.job.ts';
 import { analyseFrameJob } from '../frames/analyse.job.ts';
 import { pullFeedJob } from '../inventory/pull.job.ts';
+import { describeError } from '../log.ts';
 import { buildPanoramaJob } from '../panoramas/build.job.ts';
 import { renderJob } from '../renders/render.job.ts';
 import type { Services } from '../services.ts';
@@ -11,6 +12,7 @@ import { composeSpinJob } from '../spins/compose.job.ts';
 import { measureMotionJob } from '../spins/motion.ts';
 import { trackHotspotsJob } from '../tours/tracks.ts';
 import { attempt } from './attempts.ts';
+import { addFailure, deleteFailureCounts, readFailureCounts, saveFailureCounts } from './failures.ts';
 import { deleteJobPriority } from './fairness.ts';
 import { JOB_LANES, type Lane, LANE_CONCURRENCY } from './lanes.ts';
 import { MAINTENANCE_SCHEDULES } from './maintenance.ts';
@@ -49,7 +51,15 @@ export async function startWorker(services: Services, onLost: (error: Error) => 
       <Name extends JobName>(name: Name): Task =>
       async (payload, { job }) => {
         await claimed;
-        await attempt(services, JOBS[name], payload as Payloads[Name], job.attempts);
+        const failures = await readFailureCounts(services.db, job.id);
+        try {
+          await attempt(services, JOBS[name], payload as Payloads[Name], job.attempts, failures);
+        } catch (error) {
+          await saveFailureCounts(services.db, job.id, addFailure(failures, error));
+          // The queue stores the message, and a query error's own message lists the query's parameters.
+          throw new Error(describeError(error));
+        }
+        await deleteFailureCounts(services.db, job.id);
         await deleteJobPriority(services.db, job.id);
       };
     const jobNames = JOB_NAMES.filter((name) => JOB_LANES[name] === lane);

@@ -1,10 +1,28 @@
 import { openAsBlob } from 'node:fs';
 import { Readable } from 'node:stream';
 import type { ReadableStream } from 'node:stream/web';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
 import pLimit from 'p-limit';
 import { SaxesParser } from 'saxes';
-import { MissingFile, type Storage } from './storage.ts';
+import { describeError } from '../log.ts';
+import { MissingFile, type Storage, StorageUnavailable } from './storage.ts';
+
+const TIMEOUT_SECONDS = 30;
+/** An upload's timeout grows with its size, by this rate. */
+const MIN_UPLOAD_BYTES_PER_SECOND = 1_000_000;
+/** A healthy S3 answers an occasional 5xx, and expects a prompt retry. */
+const RETRY_DELAYS_MS = [50, 100, 200];
+
+type S3Request = { method?: string; headers?: Record<string, string>; body?: Blob | Buffer<ArrayBuffer> };
+
+const isTransientStatus = (status: number) => status >= 500 || status === 429;
+const readText = (response: Response) => response.text();
+
+function getTimeoutSeconds({ body }: S3Request) {
+  const byteCount = body instanceof Blob ? body.size : (body?.length ?? 0);
+  return TIMEOUT_SECONDS + Math.floor(byteCount / MIN_UPLOAD_BYTES_PER_SECOND);
+}
 
 function readListing(xml: string) {
   const page = { keys: [] as string[], next: '' };
@@ -29,28 +47,61 @@ export async function openS3Storage(address: string, region: string): Promise<St
     secretAccessKey: decodeURIComponent(password),
     service: 's3',
     region,
-    retries: 3,
   });
 
-  async function call(path: string, init?: RequestInit) {
-    const response = await client.fetch(bucket + path, init);
-    if (response.ok) return response;
-    const code = /<Code>(\w+)/.exec(await response.text())?.[1];
+  async function fetchWithRetries(path: string, request: S3Request, signal: AbortSignal) {
+    const fetchSigned = async () => fetch(await client.sign(bucket + path, request), { signal });
+    for (const delayMs of RETRY_DELAYS_MS) {
+      const response = await fetchSigned();
+      if (!isTransientStatus(response.status)) return response;
+      await response.body?.cancel();
+      await sleep(delayMs);
+    }
+    return fetchSigned();
+  }
+
+  /** The timeout covers the request and `readResponse`. */
+  async function sendRequest<Result>(
+    path: string,
+    request: S3Request,
+    readResponse: (response: Response) => Result | Promise<Result>,
+  ) {
+    const timeoutSeconds = getTimeoutSeconds(request);
+    const controller = new AbortController();
+    const timer = setTimeout(
+      () => controller.abort(new Error(`timed out after ${timeoutSeconds} s`)),
+      timeoutSeconds * 1000,
+    );
+    let response: Response;
+    let errorBody: string;
+    try {
+      response = await fetchWithRetries(path, request, controller.signal);
+      if (response.ok) return await readResponse(response);
+      errorBody = await response.text();
+    } catch (error) {
+      const cause = (error as Error).cause ?? error;
+      throw new StorageUnavailable(`${bucket} is unreachable: ${describeError(cause)}`, { cause });
+    } finally {
+      clearTimeout(timer);
+    }
+
+    const code = /<Code>(\w+)/.exec(errorBody)?.[1];
     if (code === 'NoSuchKey') throw new MissingFile(path.slice(1));
-    throw new Error(`${bucket} answered ${response.status} ${code ?? response.statusText}`);
+    const message = `${bucket} answered ${response.status} ${code ?? response.statusText}`;
+    throw isTransientStatus(response.status) ? new StorageUnavailable(message) : new Error(message);
   }
 
   async function* list(folder?: string) {
     const query = new URLSearchParams({ 'list-type': '2', prefix: folder ? `${folder}/` : '' });
     for (;;) {
-      const page = readListing(await (await call(`?${query}`)).text());
+      const page = readListing(await sendRequest(`?${query}`, {}, readText));
       yield* page.keys.filter((key) => !key.endsWith('/'));
       if (!page.next) return;
       query.set('continuation-token', page.next);
     }
   }
 
-  await call('', { method: 'HEAD' });
+  await sendRequest('', { method: 'HEAD' }, readText);
 
   return {
     list,
@@ -59,24 +110,23 @@ export async function openS3Storage(address: string, region: string): Promise<St
       const body = Buffer.isBuffer(content)
         ? (content as Buffer<ArrayBuffer>)
         : await openAsBlob(content.path);
-      await call(`/${key}`, { method: 'PUT', body });
+      await sendRequest(`/${key}`, { method: 'PUT', body }, readText);
     },
 
-    read: async (key) => Buffer.from(await (await call(`/${key}`)).arrayBuffer()),
+    read: async (key) => Buffer.from(await sendRequest(`/${key}`, {}, (response) => response.arrayBuffer())),
 
-    async stream(key, range) {
-      const { body } = await call(
-        `/${key}`,
-        range && { headers: { range: `bytes=${range.start}-${range.end}` } },
-      );
-      return Readable.fromWeb(body as ReadableStream);
+    stream(key, range) {
+      const headers = range && { range: `bytes=${range.start}-${range.end}` };
+      return sendRequest(`/${key}`, { headers }, ({ body }) => Readable.fromWeb(body as ReadableStream));
     },
 
     async removeFolder(folder) {
       const keys = [];
       for await (const key of list(folder)) keys.push(key);
       const limit = pLimit(8);
-      await Promise.all(keys.map((key) => limit(() => call(`/${key}`, { method: 'DELETE' }))));
+      await Promise.all(
+        keys.map((key) => limit(() => sendRequest(`/${key}`, { method: 'DELETE' }, readText))),
+      );
     },
   };
 }

@@ -21,4 +21,7 @@ export class MissingFile extends Error {
   }
 }
 
+/** The storage server is unreachable, timed out or answered 5xx or 429. The same call may succeed later. */
+export class StorageUnavailable extends Error {}
+
 export const isDiskFull = (error: unknown) => (error as NodeJS.ErrnoException)?.code === 'ENOSPC';

@@ -1,8 +1,7 @@
-import { statusAfter, type VehicleEvent, type VehicleFacts } from '@lotlap/domain';
+import { Refusal, statusAfter, type VehicleEvent, type VehicleFacts } from '@lotlap/domain';
 import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../auth/access.ts';
 import type { Db } from '../db/connect.ts';
-import { one } from '../db/query.ts';
 import { type VehicleRow, vehicles } from '../db/schema/index.ts';
 
 /** A record's id with the dealership that asks for it. */
@@ -19,13 +18,26 @@ const select = (db: Db, { id, dealershipId }: Ref) =>
     .from(vehicles)
     .where(and(eq(vehicles.id, id), eq(vehicles.dealershipId, dealershipId)));
 
-export const getVehicle = (db: Db, ref: Ref) => one(select(db, ref), 'Vehicle');
+/** In a job it means that the vehicle was deleted meanwhile, so the job is superseded. */
+export class VehicleNotFound extends Refusal {
+  constructor() {
+    super('not_found', 'Vehicle not found');
+  }
+}
+
+async function requireVehicle(query: PromiseLike<VehicleRow[]>) {
+  const [vehicle] = await query;
+  if (!vehicle) throw new VehicleNotFound();
+  return vehicle;
+}
+
+export const getVehicle = (db: Db, ref: Ref) => requireVehicle(select(db, ref));
 
 type Change<Result> = (tx: Db, vehicle: VehicleRow) => Promise<Result>;
 
-/** Every write to a vehicle or its parts goes through here, so that they take turns. */
+/** Runs `change` in a transaction that holds the vehicle's row lock. Imports lock rows in bulk instead. */
 export const withVehicle = <Result>(db: Db, ref: Ref, change: Change<Result>) =>
-  db.transaction(async (tx) => change(tx, await one(select(tx, ref).for('update'), 'Vehicle')));
+  db.transaction(async (tx) => change(tx, await requireVehicle(select(tx, ref).for('update'))));
 
 /** Applies an event to a locked vehicle, and to the row that is passed in. */
 export async function moveVehicle(

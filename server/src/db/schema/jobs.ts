@@ -14,3 +14,10 @@ export const jobPriorities = pgTable(
     index().on(table.lane, table.dealershipId, table.priority),
   ],
 );
+
+/** One row for each unfinished job that has thrown. The queue counts only starts, which include crashes. */
+export const jobFailures = pgTable('job_failures', {
+  jobId: bigint({ mode: 'bigint' }).primaryKey(),
+  errorCount: smallint().notNull(),
+  outageCount: smallint().notNull(),
+});
