@@ -30,6 +30,8 @@ export const frameSchema = z.object({
   height: z.int(),
   /** An upright JPEG of at most 1280 pixels. Null until the worker has seen the frame. */
   previewUrl: z.string().nullable(),
+  /** True when the worker has given up on the frame. The next Save retries it. */
+  analysisFailed: z.boolean().optional(),
   fault: z.enum(Object.keys(FRAME_FAULT_LABELS) as FrameFault[]).nullable(),
 });
 export type Frame = z.infer<typeof frameSchema>;

@@ -153,6 +153,23 @@ test('imports refuse too few photos and a panorama of the wrong shape', async ()
   await see('Spin editor');
 });
 
+test('the spin editor says when the cut-outs have failed', async () => {
+  const failCutouts = (vehicle) => ({
+    ...vehicle,
+    frames: vehicle.frames.map((frame) => ({ ...frame, previewUrl: null, analysisFailed: true })),
+  });
+  await openApp({
+    prepare: ({ addReadyCar }) => addReadyCar(),
+    wrapApi: (api) => ({
+      ...api,
+      vehicles: { ...api.vehicles, get: (id) => api.vehicles.get(id).then(failCutouts) },
+    }),
+  });
+  await press(/2021 Honda Accord/);
+  await press('Edit spin');
+  await see('The car could not be cut out, so there is no preview. Save to try again.');
+});
+
 test('offline, damage is marked and its report is printed and shared', async () => {
   const { device, setOnline } = await openCar('ready');
   await see('Edit spin');

@@ -121,6 +121,17 @@ describe('after its last allowed start ends in a crash', () => {
     expect(await api.vehicles.get(id)).toMatchObject({ status: 'failed', spin: { error } });
   });
 
+  test('a cut-out is reported as failed by its frame and by the preview', async () => {
+    const { id } = await addSampleVehicle('captured');
+    await api.vehicles.upload(id, exterior(4), await anyPhoto());
+    await runExhaustedJobs();
+    const { frames } = await api.vehicles.get(id);
+    expect(frames.filter(({ analysisFailed }) => analysisFailed)).toMatchObject([{ index: 4 }]);
+    await expect(api.vehicles.previewSpin(id, { backgroundMode: 'white', aligned: true })).rejects.toThrow(
+      'Photo 5 could not be cut out',
+    );
+  });
+
   test('a delivery is marked failed', async () => {
     const { vehicleId } = await queueDelivery();
     await runExhaustedJobs();

@@ -16,7 +16,7 @@ const serverIsBusy = ({ status, panorama, frames, unsent, detailed }: LotVehicle
   (unsent.length === 0 &&
     (status === 'processing' ||
       panorama?.state === 'stitching' ||
-      frames.some((frame) => !frame.previewUrl)));
+      frames.some((frame) => !frame.previewUrl && !frame.analysisFailed)));
 
 type VehicleGateProps = { vehicleId: string; children: (vehicle: LotVehicle) => ReactNode };
 

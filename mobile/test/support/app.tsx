@@ -35,7 +35,11 @@ function Viewfinder({ onReady }) {
 }
 
 /** The whole app on the in-memory API, with a device that records what is asked of it. */
-export async function openApp({ email = OWNER, prepare = async (_server) => {} } = {}) {
+export async function openApp({
+  email = OWNER,
+  prepare = async (_server) => {},
+  wrapApi = (api) => api,
+} = {}) {
   const memory = createMemoryApi({ jobMs: 100 });
   const listeners = { motion: null, network: null };
   const listen = (name) => (listener) => ((listeners[name] = listener), () => {});
@@ -83,7 +87,7 @@ export async function openApp({ email = OWNER, prepare = async (_server) => {} }
   }
   await Promise.all([seed(), jest.advanceTimersByTimeAsync(1000)]);
 
-  render(<App createApi={memory.factory} device={device} />);
+  render(<App createApi={(listener) => wrapApi(memory.factory(listener))} device={device} />);
   await type('E-mail address', email);
   await press('Send code');
   await see('Enter your code');

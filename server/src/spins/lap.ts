@@ -12,6 +12,10 @@ export async function openLap(
   rows: FrameRow[],
   { backgroundBundle, backgroundMode, aligned, crop }: Look,
 ): Promise<Lap> {
+  const failedFrame = rows.find(({ analysisFailed }) => analysisFailed);
+  if (failedFrame)
+    throw new Refusal('conflict', `Photo ${failedFrame.index + 1} could not be cut out. Save to try again`);
+
   const frames = rows.map(({ facts, analysisBundle, photoBundle, pitchDeg, rollDeg }) => {
     if (!facts || !analysisBundle) throw new Refusal('not_ready', 'The photos are still being cut out');
     return {

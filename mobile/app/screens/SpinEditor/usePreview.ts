@@ -32,6 +32,8 @@ export function usePreview(vehicle: LotVehicle, { backgroundMode, backgroundId, 
   function note() {
     if (asShot) return null;
     if (!uploaded) return 'These are the photos as shot. The background and alignment follow after upload.';
+    if (lap.some((frame) => frame?.analysisFailed))
+      return 'The car could not be cut out, so there is no preview. Save to try again.';
     if (error) return `The preview could not be made. ${error.message}`;
     const done = lap.filter((frame) => frame?.previewUrl).length;
     return done < lap.length
