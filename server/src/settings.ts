@@ -11,6 +11,13 @@ const missing = (hint: string) => ({
 const folder = (hint: string) => z.string(missing(hint)).transform((path) => resolve(path));
 const built = (workspace: string) => fileURLToPath(new URL(`../../${workspace}/dist`, import.meta.url));
 const PORT_HINT = missing('a port from 0 to 65535');
+const ENCODING_HINT = 'with special characters in the credentials percent-encoded (/ as %2F, # as %23)';
+const DATABASE_HINT = missing(`an address such as postgres://lotlap@localhost/lotlap, ${ENCODING_HINT}`);
+const MODELS_NOT_SET =
+  'MODELS_DIR is not set. Give the directory with the cut-out models (see docs/models.md)';
+
+/** A PostgreSQL URL may have a user and no host, as in `postgres://lotlap@/lotlap?host=/run/postgresql`. */
+const canParseDatabaseUrl = (url: string) => URL.canParse(url.replace('@/', '@localhost/'));
 
 const ranges = z
   .string()
@@ -23,8 +30,9 @@ const ranges = z
 
 const storeShape = {
   DATABASE_URL: z
-    .string(missing('an address such as postgres://lotlap@localhost/lotlap'))
-    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    .string(DATABASE_HINT)
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .refine(canParseDatabaseUrl, DATABASE_HINT),
   DATABASE_POOL: z.coerce
     .number(missing('a number of connections'))
     .int()
@@ -32,7 +40,10 @@ const storeShape = {
     .default(10),
   MEDIA_DIR: folder('a folder').optional(),
   S3_URL: z
-    .url({ protocol: /^https?$/, ...missing('an address such as https://KEY:SECRET@host/bucket') })
+    .url({
+      protocol: /^https?$/,
+      ...missing(`an address such as https://KEY:SECRET@host/bucket, ${ENCODING_HINT}`),
+    })
     .optional(),
   S3_REGION: z.string().default('us-east-1'),
 };
@@ -50,11 +61,11 @@ const serverShape = {
     .transform((url) => new URL(url).origin),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
-    ...missing('an address such as smtps://user:password@mail.example.com'),
+    ...missing(`an address such as smtps://user:password@mail.example.com, ${ENCODING_HINT}`),
   }),
   MAIL_FROM: z.string(missing('the sender of sign-in codes')).includes('@', 'must hold an e-mail address'),
   SECRET_KEY: z.string(missing('32 or more random characters')).min(32, 'must have 32 characters or more'),
-  MODELS_DIR: folder('the folder with the cut-out models; `npm run models` fills .cache/models'),
+  MODELS_DIR: folder('a directory').optional(),
   OUTBOUND_ALLOW: ranges,
   TRUST_PROXY: ranges,
   WORKERS: z.coerce.number(missing('a number of workers')).int().min(0).max(64).default(1),
@@ -70,19 +81,33 @@ const serverShape = {
 
 type Environment = Record<string, string | undefined>;
 
-function read<Shape extends z.ZodRawShape>(shape: Shape, environment: Environment) {
+function read<Shape extends z.ZodRawShape>(
+  shape: Shape,
+  environment: Environment,
+  otherProblems: string[] = [],
+) {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const { data, error } = z.object(shape).safeParse(given);
   const problems = error?.issues.map(({ path, message }) => `${String(path[0])} ${message}`) ?? [];
   if (!given.MEDIA_DIR && !given.S3_URL)
     problems.push('MEDIA_DIR is not set. Give the folder for pictures, or set S3_URL');
   if (given.MEDIA_DIR && given.S3_URL) problems.push('MEDIA_DIR and S3_URL are both set. Keep one');
+  problems.push(...otherProblems);
   if (data && problems.length === 0) return data;
   throw new Refusal('invalid', ['Check these settings:', ...problems.map((line) => `  ${line}.`)].join('\n'));
 }
 
-export const readSettings = (environment: Environment) => read(serverShape, environment);
+export function readSettings(environment: Environment) {
+  const hasWorkers = serverShape.WORKERS.safeParse(environment.WORKERS || undefined).data !== 0;
+  return read(serverShape, environment, hasWorkers && !environment.MODELS_DIR ? [MODELS_NOT_SET] : []);
+}
 export type Settings = ReturnType<typeof readSettings>;
+
+/** `MODELS_DIR` is optional with `WORKERS=0`, but a worker always needs it. */
+export function requireModelsDirectory({ MODELS_DIR }: Settings) {
+  if (!MODELS_DIR) throw new Refusal('invalid', `${MODELS_NOT_SET}.`);
+  return MODELS_DIR;
+}
 
 /** Only what reaches the database and the pictures. */
 export const readStoreSettings = (environment: Environment) => read(storeShape, environment);

@@ -1,7 +1,9 @@
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { signIn } from '@lotlap/dev/client';
 import { listen } from '@lotlap/dev/ports';
+import { readSettings } from '@lotlap/server';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createEnvironment } from '../support/environment.ts';
 import { reservePort } from '../support/ports.ts';
@@ -27,6 +29,42 @@ test('every missing or wrong setting is listed at once', async () => {
 
 test('a missing model is named', async () => {
   expect(await refusal('work', { ...variables, MODELS_DIR: tmpdir() })).toMatch(/lacks the model .*\.onnx/);
+});
+
+test.each([
+  ['DATABASE_URL', 'postgres://lotlap:se/cr#et@localhost/lotlap'],
+  ['S3_URL', 'http://key:se/cret@localhost/bucket'],
+  ['SMTP_URL', 'smtp://user:se/cret@localhost'],
+])('an unencoded password in %s is refused with a hint', (name, url) => {
+  expect(() => readSettings({ ...variables, [name]: url })).toThrow(
+    new RegExp(`${name} is not valid.*percent-encoded`),
+  );
+});
+
+test('a DATABASE_URL may name a Unix socket', () => {
+  const DATABASE_URL = 'postgres://lotlap@/lotlap?host=/run/postgresql';
+  expect(readSettings({ ...variables, DATABASE_URL })).toMatchObject({ DATABASE_URL });
+});
+
+test('an API with no workers starts without MODELS_DIR', async () => {
+  const server = startEntry('serve', { ...variables, WORKERS: '0', MODELS_DIR: undefined });
+  onTestFinished(() => server.stop());
+  await server.says('Lotlap is listening');
+});
+
+test('a VIEWER_DIR without a build is named', async () => {
+  expect(await refusal('serve', { ...variables, VIEWER_DIR: variables.MEDIA_DIR })).toContain(
+    'has no viewer build',
+  );
+});
+
+test("a MEDIA_DIR without the database's pictures is refused", async () => {
+  const args = ['add-dealership', '--name', 'Bay Autos', '--owner', 'bay@dealer.test'];
+  expect(await startEntry('admin', variables, args).exited).toBe(0);
+  const MEDIA_DIR = join(variables.MEDIA_DIR, 'mistyped');
+  expect(await refusal('serve', { ...variables, MEDIA_DIR })).toContain(
+    `MEDIA_DIR (${MEDIA_DIR}) lacks the pictures`,
+  );
 });
 
 test('an unreachable PostgreSQL is named, without its password', async () => {

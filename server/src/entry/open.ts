@@ -7,9 +7,10 @@ import { connectDatabase } from '../db/connect.ts';
 import { migrateDatabase } from '../db/migrate.ts';
 import { createKeyring } from '../keyring.ts';
 import { createLog, describeError } from '../log.ts';
+import { isStorageMismatched } from '../media/storage-check.ts';
 import { createOutboundPolicy } from '../outbound/policy.ts';
 import type { Services, Stores } from '../services.ts';
-import type { Settings, StoreSettings } from '../settings.ts';
+import { requireModelsDirectory, type Settings, type StoreSettings } from '../settings.ts';
 import { openFolderStorage } from '../storage/folder.ts';
 import { openS3Storage } from '../storage/s3.ts';
 
@@ -32,6 +33,14 @@ export async function openStores({
   await migrateDatabase(db).catch((error) => {
     throw new Refusal('unavailable', `Cannot migrate the database: ${describeError(error)}.`);
   });
+  if (await isStorageMismatched({ db, storage })) {
+    await db.$client.end();
+    const location = S3_URL ? 'The bucket in S3_URL' : `MEDIA_DIR (${MEDIA_DIR})`;
+    throw new Refusal(
+      'unavailable',
+      `${location} lacks the pictures that the database refers to. Check the setting, or restore the media.`,
+    );
+  }
   return { db, storage };
 }
 
@@ -45,11 +54,20 @@ export const openServices = async (settings: Settings): Promise<Services> => ({
   settings,
 });
 
-export function requireModels({ MODELS_DIR }: Settings) {
-  const missing = MODEL_FILES.filter((file) => !existsSync(join(MODELS_DIR, file)));
+export function requireModels(settings: Settings) {
+  const directory = requireModelsDirectory(settings);
+  const missing = MODEL_FILES.filter((file) => !existsSync(join(directory, file)));
   if (missing.length === 0) return;
   throw new Refusal(
     'unavailable',
-    `MODELS_DIR (${MODELS_DIR}) lacks the model ${missing.join(' and ')}. \`npm run models\` writes the models to .cache/models.`,
+    `MODELS_DIR (${directory}) lacks the model ${missing.join(' and ')}. See docs/models.md.`,
+  );
+}
+
+export function requireViewerBuild({ VIEWER_DIR }: Settings) {
+  if (existsSync(join(VIEWER_DIR, 'assets.json'))) return;
+  throw new Refusal(
+    'unavailable',
+    `VIEWER_DIR (${VIEWER_DIR}) has no viewer build. Run \`npm run build\` first.`,
   );
 }

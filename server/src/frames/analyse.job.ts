@@ -7,6 +7,7 @@ import { frames, type VehicleRow, vehicles } from '../db/schema/index.ts';
 import { type Job, requireCurrent } from '../jobs/queue.ts';
 import { type Bundle, withVehicleBundle } from '../media/bundles.ts';
 import { FILES, keyOf, THUMBNAIL_PX } from '../media/files.ts';
+import { requireModelsDirectory } from '../settings.ts';
 import { composeWhenCutOut, failProcessing } from '../spins/processing.ts';
 import { readFrames } from '../vehicles/parts.ts';
 import { withVehicle } from '../vehicles/records.ts';
@@ -46,7 +47,8 @@ export const analyseFrameJob: Job<'analyse_frame'> = {
     const { db, storage, settings } = services;
     const { frame, vehicle } = await requireCurrent(findFrame(db, photoBundle));
     const photo = await storage.read(keyOf(photoBundle, FILES.original));
-    const analysis = frame.kind === 'exterior' ? await analyseFrame(photo, settings.MODELS_DIR) : null;
+    const analysis =
+      frame.kind === 'exterior' ? await analyseFrame(photo, requireModelsDirectory(settings)) : null;
 
     await withVehicleBundle(services, vehicle, async (bundle) => {
       await storePreviews(bundle, analysis?.preview ?? (await uprightJpeg(photo, PREVIEW_PX)).data);
@@ -55,7 +57,7 @@ export const analyseFrameJob: Job<'analyse_frame'> = {
         await requireCurrent(
           tx
             .update(frames)
-            .set({ analysisBundle: bundle.id, facts: analysis?.facts })
+            .set({ analysisBundle: bundle.id, analysisFailed: false, facts: analysis?.facts })
             .where(awaiting(photoBundle))
             .returning({ id: frames.id }),
         );
