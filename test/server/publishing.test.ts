@@ -142,3 +142,8 @@ test("a dealer's site finds a tour by VIN or stock number, and oEmbed describes 
   });
   expect((await get('/oembed?url=https://elsewhere.test/tours/x')).status).toBe(404);
 });
+
+test('a malformed tour address is refused in the documented shape', async () => {
+  const { status, body } = await get('/tours/%zz');
+  expect({ status, body }).toEqual({ status: 400, body: { code: 'invalid', message: expect.any(String) } });
+});

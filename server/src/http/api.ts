@@ -89,6 +89,8 @@ export async function buildApi(services: Services) {
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: MAX_JSON_BYTES,
     connectionTimeout: IDLE_CONNECTION_MS,
+    // Router errors, such as a malformed URL, bypass the hooks and the error handler.
+    frameworkErrors: (error, request, reply) => sendError(error, request, reply.headers(DEFAULT_HEADERS)),
   }).withTypeProvider<ZodTypeProvider>();
 
   readJsonWithZod(app);
