@@ -17,6 +17,7 @@ const MAX_ROOF_DISTANCE = 0.075;
 const MAX_SIDE_DISTANCE = 0.16;
 /** Wheels and tow bars. */
 const MAX_FLOOR_DISTANCE = 0.3;
+const MAX_AERIAL_WIDTH = 0.025;
 /** The longest mirror arm that the cutter may have missed. */
 const MAX_MIRROR_GAP = 0.05;
 /** Excluded from attachments, or one thin band would connect a mirror to the lettering behind the roof. */
@@ -41,14 +42,17 @@ function getMaxDistance(body: MeasuredBody, index: number) {
 /** Removes thin attachments that extend further from the body than a part of a car does. */
 function removeClutter(probability: Plane, subject: Plane, body: MeasuredBody) {
   const rimWidth = RIM_WIDTH * body.size;
+  const aerialWidth = Math.ceil(MAX_AERIAL_WIDTH * body.size);
   const clutter = { ...probability, data: new Uint8Array(probability.data.length) };
   for (const { pixels } of piecesOf(
     maskWhere(subject, (i) => subject.data[i] && body.distances[i]! > rimWidth),
   )) {
     const distantPixels = pixels.filter((i) => body.distances[i]! > getMaxDistance(body, i));
-    // An aerial extends far too, but has almost no area.
-    if (distantPixels.length > 0.0003 * body.size ** 2 && !isMirror(body, pixels))
-      fillPixels(clutter.data, pixels, 1);
+    if (distantPixels.length === 0 || isMirror(body, pixels)) continue;
+    // A whip aerial shows in only some frames, so it would flicker. It is removed without the rail that it touches.
+    const isAerial = distantPixels.length < 0.0003 * body.size ** 2;
+    const isThin = (i: number) => !subject.data[i - aerialWidth] && !subject.data[i + aerialWidth];
+    fillPixels(clutter.data, isAerial ? pixels.filter(isThin) : pixels, 1);
   }
   if (!clutter.data.includes(1)) return;
   distanceTo(clutter, 1).forEach((distance, i) => {
