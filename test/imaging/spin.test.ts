@@ -24,9 +24,14 @@ function colourAt({ data, width, height }, { x, y }) {
 
 describe('alignment', () => {
   test('cuts added wobble tenfold without a sensor', () => {
-    const reductions = [...'12345']
-      .map((seed) => measureWobble(shakeLap(unsensed, seed), unsensed))
-      .map(({ before, after }) => before / after);
+    const reductions = [...'12345'].map((seed) => {
+      const shaken = shakeLap(unsensed, seed);
+      const before = measureWobble(
+        boxesOf({ ...shaken, aligned: false }),
+        boxesOf({ ...unsensed, aligned: false }),
+      );
+      return before / measureWobble(boxesOf(shaken), boxesOf(unsensed));
+    });
     expect(Math.min(...reductions)).toBeGreaterThan(10);
   });
 

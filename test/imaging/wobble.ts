@@ -28,7 +28,7 @@ export function shakeOf(photo: Size, error: (range: number) => number) {
  * The RMS second difference, round the lap, of the error in the four edges of the car's box against a steady
  * lap's, as a share of the car's length. Boxes are in pixels, and one overall zoom is allowed for.
  */
-function wobbleOf(boxes: Rect[], steady: Rect[]) {
+export function measureWobble(boxes: Rect[], steady: Rect[]) {
   const zoom = mean(steady.map(({ width }) => width)) / mean(boxes.map(({ width }) => width));
   const edgesOf = ({ x, y, width, height }: Rect) => [x, y, x + width, y + height];
   const jerks = [0, 1, 2, 3].flatMap((edge) =>
@@ -42,7 +42,7 @@ export const jerkOf = (boxes: Rect[]) => {
   const widths = boxes.map(({ width }) => width);
   const still = { x: 0, y: 0, width: mean(widths), height: 0 };
   return (
-    (wobbleOf(
+    (measureWobble(
       boxes,
       boxes.map(() => still),
     ) *
@@ -63,17 +63,6 @@ export function boxesOf(lap: Lap) {
   return lap.frames.map(({ facts }, i) =>
     boundsOf(mapPoints(chain(layout.transforms[i]!, toPixels(layout)), restorePath(facts.car!.outline))),
   );
-}
-
-/** The wobble of a shaken lap before and after alignment, against `steady` treated likewise or as shot. */
-export function measureWobble(shaken: Lap, steady: Lap) {
-  const compare = (aligned: boolean, isSteadyAligned: boolean) =>
-    wobbleOf(boxesOf({ ...shaken, aligned }), boxesOf({ ...steady, aligned: isSteadyAligned }));
-  return {
-    before: compare(false, false),
-    after: compare(true, true),
-    afterAgainstPhotos: compare(true, false),
-  };
 }
 
 /** Adds seeded shake to a lap's outlines. */
