@@ -2,15 +2,17 @@ import { headingOf, toRadians, turnBetween } from './angles.ts';
 import type { HotspotPlace } from './hotspot.ts';
 import type { Panel } from './panels.ts';
 
-/** The car as a box, in car lengths, and how many lengths a photo usually spans. */
+// In car lengths. The car is taken for a box, and a photo's width for the lens's focal length.
 const HALF_WIDTH = 0.2;
-const VIEW_SPAN = 1.3;
+const CAMERA_DISTANCE = 1.3;
 
-function exteriorPanel(headingDeg: number, x: number, y: number): Panel {
+function suggestExteriorPanel(headingDeg: number, x: number, y: number): Panel {
   const sin = Math.sin(toRadians(headingDeg));
   const cos = Math.cos(toRadians(headingDeg));
+  const offset = x - 0.5;
+  const depth = Math.abs((CAMERA_DISTANCE * sin - Math.sign(sin) * HALF_WIDTH) / (sin + offset * cos));
   // Where the line of sight through the tap crosses the near side: 0.5 is the nose and -0.5 the tail.
-  const along = ((x - 0.5) * VIEW_SPAN + Math.sign(sin) * HALF_WIDTH * cos) / sin;
+  const along = CAMERA_DISTANCE * cos + depth * (offset * sin - cos);
   const onAnEnd = Math.abs(sin) < 0.2 || Math.abs(along) > 0.45;
   if (y < 0.3) return 'Roof';
   if (onAnEnd) {
@@ -36,4 +38,4 @@ function interiorPanel(yawDeg: number, pitchDeg: number): Panel {
 export const suggestPanel = (place: HotspotPlace, angleCount: number): Panel =>
   place.target === 'interior'
     ? interiorPanel(place.yawDeg ?? 0, place.pitchDeg ?? 0)
-    : exteriorPanel(headingOf(place.frameIndex ?? 0, angleCount), place.x, place.y);
+    : suggestExteriorPanel(headingOf(place.frameIndex ?? 0, angleCount), place.x, place.y);
