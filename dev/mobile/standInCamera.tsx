@@ -74,7 +74,7 @@ export function standInCamera(walk: Walk): Camera {
       }
       walk.set({ scene: kind });
       open().catch(() => onError(`The development tools do not answer at ${TOOLS_URL}.`));
-      return () => walk.set({ scene: null, walking: false });
+      return () => walk.leaveScene();
     }, [kind, onReady, onError]);
     const src = useSyncExternalStore(walk.subscribe, () => samples && inView(samples).src);
     return <img alt="" src={src} style={FILL} />;

@@ -6,6 +6,7 @@ const READING_MS = 30;
 const READINGS_PER_STEP = 5;
 /** Lands on every marker of 12, 24, 36 and 72. */
 const STEP_DEG = 5;
+const LAST_MARKER_DEG = 330;
 
 type WalkState = { scene: FrameKind | null; headingDeg: number; walking: boolean; compass: boolean };
 
@@ -22,6 +23,13 @@ export class Walk extends Observable implements Motion {
   step(by: number) {
     const headingDeg = wrap(this.state.headingDeg + by * STEP_DEG, 360);
     this.set({ headingDeg, walking: this.state.walking && headingDeg !== 0 });
+  }
+
+  /** A lap that is past its last marker counts as complete, so that the next one starts from 0°. */
+  leaveScene() {
+    const { headingDeg, walking } = this.state;
+    const isComplete = walking && headingDeg >= LAST_MARKER_DEG;
+    this.set({ scene: null, walking: false, headingDeg: isComplete ? 0 : headingDeg });
   }
 
   prepare() {}
