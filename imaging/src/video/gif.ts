@@ -16,7 +16,7 @@ async function encodeGif(pictures: Buffer[], width: number, height: number) {
   return sharp(Buffer.concat(frames), {
     raw: { width, height: height * frames.length, channels: 3, pageHeight: height },
   })
-    .gif({ delay, loop: 0, effort: 4, dither: 1, interFrameMaxError: 2, keepDuplicateFrames: true })
+    .gif({ delay, loop: 0, effort: 4, dither: 1, keepDuplicateFrames: true })
     .toBuffer();
 }
 
