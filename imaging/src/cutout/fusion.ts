@@ -2,6 +2,7 @@ import { median } from '../raster/numbers.ts';
 import type { Plane } from '../raster/picture.ts';
 import {
   binarize,
+  distanceTo,
   fillPixels,
   findThickComponents,
   getPixelBounds,
@@ -22,6 +23,8 @@ const CERTAIN_PROBABILITY = 230;
 /** The two models always differ by a thin band along the edge. Components are compared without it. */
 const EDGE_BAND_PX = 4;
 const MAX_SLIT_PX = 8;
+/** The fraction of a gap's perimeter that must be on the car. A strip along its edge has nearly 0.5. */
+const MIN_GAP_CONTACT = 0.45;
 /** As a fraction of the finder's foreground. */
 const MIN_OBJECT_AREA = 0.015;
 /** A component's mean probability times the fraction of its perimeter on the body. A roof panel scores nearly 0.5. */
@@ -31,11 +34,19 @@ const MIN_SUPPORT = 0.25;
 function fillGaps(fused: Plane, { finder, cutter }: ProbabilityMaps) {
   const foreground = binarize(cutter);
   const gaps = maskWhere(cutter, (i) => cutter.data[i]! < 128 && finder.data[i]! > HIGH_PROBABILITY);
+  const largeGaps = { ...gaps, data: new Uint8Array(gaps.data.length) };
   for (const { pixels } of piecesOf(gaps)) {
-    const isPanel =
-      pixels.length > 0.02 * cutter.data.length && meanOver(cutter.data, pixels) > WEAK_PROBABILITY;
-    if (isPanel || measureContact(pixels, gaps, foreground) > 0.5) fillPixels(fused.data, pixels, 255);
+    const areaFraction = pixels.length / gaps.data.length;
+    const isPanel = areaFraction > 0.02 && meanOver(cutter.data, pixels) > WEAK_PROBABILITY;
+    if (!isPanel && measureContact(pixels, gaps, foreground) < MIN_GAP_CONTACT) continue;
+    fillPixels(fused.data, pixels, 255);
+    if (areaFraction > 0.003) fillPixels(largeGaps.data, pixels, 1);
   }
+  if (!largeGaps.data.includes(1)) return;
+  // The finder's edge lies a few pixels beyond the part that it is certain of.
+  distanceTo(largeGaps, 1).forEach((distance, i) => {
+    if (distance <= EDGE_BAND_PX) fused.data[i] = Math.max(fused.data[i]!, finder.data[i]!);
+  });
 }
 
 /** What stands behind the car ends higher in the photo than the car's own wheels do. */

@@ -32,7 +32,7 @@ test('the finder decides when the cutter selects a fence instead of the car', ()
 
 test('a whip aerial is removed without the rail that it stands on', () => {
   const rail = { x: 130, y: 92, width: 140, height: 8 };
-  const aerial = { x: 250, y: 84, width: 1, height: 8 };
+  const aerial = { x: 250, y: 74, width: 1, height: 18 };
   const silhouette = cutOut(drawPlane(BODY), drawPlane(BODY, rail, aerial));
   expect([coversCenter(silhouette, rail), coversCenter(silhouette, aerial)]).toEqual([true, false]);
 });

@@ -4,8 +4,8 @@ import { mean, median, times } from '../raster/numbers.ts';
 import { bridged, type Curve, smoothCurve } from './curves.ts';
 
 // As logarithms of sRGB levels, in which 0.3 is about one stop.
-const MAX_EXPOSURE = 0.3;
-const MAX_TINT = 0.08;
+const MAX_EXPOSURE = 0.55;
+const MAX_TINT = 0.2;
 
 /** What the camera did, as opposed to the light: a change that shows in both the car and the ground. */
 function cameraDrift(paint: Curve, ground: Curve) {

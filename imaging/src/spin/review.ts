@@ -5,7 +5,7 @@ import { borderShare, outlineIn } from './shape.ts';
 import { assessOutlines } from './trust.ts';
 
 /** Below this the models found no single subject. */
-const MIN_CAR_CONFIDENCE = 0.3;
+const MIN_CAR_CONFIDENCE = 0.15;
 /** Below this, what reaches the photo's border is more likely a fence than the car. */
 const MIN_CUT_OFF_CONFIDENCE = 0.65;
 const MAX_BORDER_SHARE = 0.015;

@@ -5,7 +5,7 @@ import { profileOf } from './profile.ts';
 
 const COLUMN_COUNT = 240;
 /** The roof is this fraction of the car's height, from the top. */
-const ROOF_FRACTION = 0.18;
+export const ROOF_FRACTION = 0.18;
 /** A protrusion with a steeper base is a spoiler or a corner of the roof. */
 const MAX_BASE_SLOPE = 0.25;
 
@@ -48,7 +48,10 @@ const interpolateY = (left: Point, right: Point, x: number) =>
 function findRoofBumps(outline: Path, carSize: number): Bump[] {
   const roofLine = getRoofLine(outline);
   const notchIndexes = findNotchIndexes(roofLine, MIN_NOTCH_DEPTH * carSize);
+  // Seen end-on, a rail is a bump at either end of the roof.
+  const isCentral = (index: number) => Math.abs(index / roofLine.length - 0.5) < 0.3;
   return notchIndexes.slice(1).flatMap((endIndex, k) => {
+    if (!isCentral((notchIndexes[k]! + endIndex) / 2)) return [];
     const points = roofLine.slice(notchIndexes[k], endIndex + 1);
     const [left, right] = [points[0]!, points.at(-1)!];
     const width = right.x - left.x;
