@@ -1,13 +1,13 @@
 import { invert, mapPoint } from '@lotlap/domain/geometry';
 import { stockBackdrops } from '@lotlap/imaging/backdrops';
-import { composeSpin, previewFrame, spinLayout } from '@lotlap/imaging/spin';
+import { composeSpin, planLayout, previewFrame } from '@lotlap/imaging/spin';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { packCutout, unpackCutout } from '../../imaging/src/cutout/stored.ts';
-import { CORNERS } from '../../imaging/src/raster/affine.ts';
 import { median } from '../../imaging/src/raster/numbers.ts';
 import { toRgb } from '../../imaging/src/raster/picture.ts';
 import { gainsOf } from '../../imaging/src/spin/exposure.ts';
+import { computeLayout } from '../../imaging/src/spin/layout.ts';
 import { outlineIn } from '../../imaging/src/spin/shape.ts';
 import { analysedSampleLap } from '../support/sample-lap.ts';
 import { boxesOf, jerkOf, measureWobble, shakeLap, shakenFacts } from './wobble.ts';
@@ -38,7 +38,7 @@ describe('alignment', () => {
   test('steadies a hand-held lap, and does not make a steady one worse', () => {
     const jerk = jerkOf(boxesOf(lap));
     expect(jerk).toBeLessThan(jerkOf(boxesOf({ ...lap, aligned: false })) / 3);
-    const { transforms } = spinLayout(lap);
+    const { transforms } = computeLayout(lap);
     const steady = unsensed.frames.map((frame, i) => ({
       ...frame,
       facts: shakenFacts(frame.facts, transforms[i]),
@@ -49,18 +49,33 @@ describe('alignment', () => {
   test('stands the car on one floor, and does not swell it head-on', () => {
     const boxes = boxesOf(lap);
     const floors = boxes.map(({ y, height }) => y + height);
-    expect(Math.max(...floors) - Math.min(...floors)).toBeLessThan(0.08 * spinLayout(lap).height);
+    expect(Math.max(...floors) - Math.min(...floors)).toBeLessThan(0.08 * computeLayout(lap).height);
     expect(boxes[0].height / boxes[9].height).toBeLessThan(1.15);
     expect(boxes[0].width / boxes[9].width).toBeLessThan(0.55);
   });
 
-  test('leaves no empty corner on the original background', () => {
-    const { transforms } = spinLayout({ ...shakeLap(unsensed, 'corners'), backgroundMode: 'original' });
-    const corners = transforms.flatMap((transform) =>
-      CORNERS.flatMap((corner) => Object.values(mapPoint(invert(transform), corner))),
-    );
-    expect(Math.min(...corners)).toBeGreaterThan(-1e-6);
-    expect(Math.max(...corners)).toBeLessThan(1 + 1e-6);
+  test('leaves no empty corner on the original background', async () => {
+    const plainPhoto = await sharp({
+      create: { width: 1600, height: 1200, channels: 3, background: '#808080' },
+    })
+      .jpeg()
+      .toBuffer();
+    const shaken = shakeLap(fourSides, 'corners').frames.map((frame) => ({
+      ...frame,
+      facts: { ...frame.facts, ground: null },
+      photo: async () => plainPhoto,
+    }));
+    const levelRanges = [];
+    await composeSpin({ ...lap, frames: shaken, backgroundMode: 'original' }, async (_, { large }) => {
+      const [{ min, max }] = (await sharp(large).stats()).channels;
+      levelRanges.push([min, max]);
+    });
+    expect(levelRanges).toEqual(Array(4).fill([128, 128]));
+  });
+
+  test('steadies a lap on the original background', () => {
+    const original = { ...lap, backgroundMode: 'original' };
+    expect(jerkOf(boxesOf(original))).toBeLessThan(jerkOf(boxesOf({ ...original, aligned: false })) / 3);
   });
 
   test('places a larger photo and a portrait one like the rest', () => {
@@ -79,7 +94,7 @@ describe('alignment', () => {
 
 describe('the finished picture', () => {
   test('has a shadow under the nearest tyre in every frame, and pure white above', async () => {
-    const { transforms } = spinLayout(lap);
+    const { transforms } = computeLayout(lap);
     for (const [i, { facts }] of frames.entries()) {
       const picture = await toRgb(sharp(await previewFrame(lap, i)));
       const tyre = outlineIn(facts)
@@ -93,7 +108,7 @@ describe('the finished picture', () => {
   test('shows the paint in the colour it was shot in, where the transform says', async () => {
     const photo = await toRgb(sharp(await frames[9].photo()));
     const picture = await toRgb(sharp(await previewFrame({ ...lap, frames: [frames[9]] }, 0)));
-    const [transform] = spinLayout({ ...lap, frames: [frames[9]] }).transforms;
+    const [transform] = computeLayout({ ...lap, frames: [frames[9]] }).transforms;
     const changes = Array.from({ length: 40 }, (_, k) => ({
       x: 0.3 + k / 100,
       y: 0.53 + (k % 8) / 100,
@@ -132,7 +147,7 @@ describe('the finished picture', () => {
   });
 
   test('evens out a frame that the camera shot darker and bluer', () => {
-    const cast = [0.8, 0.84, 0.88];
+    const cast = [0.62, 0.72, 0.82];
     const tinted = (colour) => colour.map((level, c) => level * cast[c]);
     const facts = frames.map((frame) => frame.facts);
     const { car, ground } = facts[5];
@@ -157,7 +172,7 @@ describe('the finished picture', () => {
       const headers = await Promise.all(Object.values(pictures).map((picture) => sharp(picture).metadata()));
       forms[i] = headers.map(({ format, width }) => `${format} ${width}`);
     });
-    expect(layout).toEqual(spinLayout(cropped));
+    expect(layout).toEqual(await planLayout(cropped));
     expect(forms).toEqual(Array(4).fill(['jpeg 1122', 'jpeg 1122', 'webp 640', 'png 640']));
   });
 

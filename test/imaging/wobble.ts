@@ -1,6 +1,6 @@
 import { toRadians } from '@lotlap/domain/angles';
 import type { Affine, Rect, Size } from '@lotlap/domain/geometry';
-import { type Lap, spinLayout } from '@lotlap/imaging/spin';
+import type { Lap } from '@lotlap/imaging/spin';
 import { type FrameFacts, restorePath, storePath } from '../../imaging/src/cutout/facts.ts';
 import {
   chain,
@@ -13,6 +13,7 @@ import {
 } from '../../imaging/src/raster/affine.ts';
 import { mean } from '../../imaging/src/raster/numbers.ts';
 import { boundsOf } from '../../imaging/src/raster/paths.ts';
+import { computeLayout } from '../../imaging/src/spin/layout.ts';
 import { seededErrors } from './chance.ts';
 
 const secondDifference = (curve: number[]) =>
@@ -59,7 +60,7 @@ export const shakenFacts = (facts: FrameFacts, shake: Affine): FrameFacts => ({
 
 /** The car's box in each finished picture of a lap in which every frame has a car. */
 export function boxesOf(lap: Lap) {
-  const layout = spinLayout(lap);
+  const layout = computeLayout(lap);
   return lap.frames.map(({ facts }, i) =>
     boundsOf(mapPoints(chain(layout.transforms[i]!, toPixels(layout)), restorePath(facts.car!.outline))),
   );

@@ -1,4 +1,4 @@
-import { type Affine, mapPoint, type Point, type Size } from '@lotlap/domain/geometry';
+import { type Affine, mapPoint, type Point, type Rect, type Size } from '@lotlap/domain/geometry';
 
 export const shift = (x: number, y: number): Affine => [1, 0, x, 0, 1, y];
 export const scale = (x: number, y = x): Affine => [x, 0, 0, 0, y, 0];
@@ -26,6 +26,9 @@ export const chain = (...steps: Affine[]) =>
     j * b + k * e,
     j * c + k * f + l,
   ]);
+
+/** Maps a rectangle onto the unit square. */
+export const toRectFractions = (rect: Rect) => chain(shift(-rect.x, -rect.y), toFractions(rect));
 
 export const mapPoints = (transform: Affine, points: Point[]) =>
   points.map((point) => mapPoint(transform, point));

@@ -11,7 +11,7 @@ const COLUMN_COUNT = 48;
 /** How far an edge moves between frames by rotation alone, in a lap of 36. A normalised car is about 4 high. */
 const EDGE_TOLERANCE = 0.16;
 
-export type NeighbourComparison = {
+type NeighbourComparison = {
   /** The area that the outline has and both neighbours lack, or the reverse, as a fraction of its own. */
   deviation: number;
   /** The two neighbours' outlines, registered to this frame, in fractions of its photo. */

@@ -6,7 +6,6 @@ import { chain, CORNERS, mapPoints, shift, toFractions, toPixels } from '../rast
 import { areaOf, boundsOf, fillPaths, normalsOf, type Path, regionAround } from '../raster/paths.ts';
 import { fromPlane, fromRgb, narrowed, type Region, type Rgb, stretched, toRgb } from '../raster/picture.ts';
 import { toneTable } from '../raster/tone.ts';
-import type { NeighbourComparison } from './neighbours.ts';
 import { removeRoofBumps } from './roof.ts';
 import { castShadow } from './shadow.ts';
 import { applyNeighbourVote } from './vote.ts';
@@ -20,7 +19,8 @@ export type FrameJob = {
   size: Size;
   background: 'original' | 'white' | Rgb;
   gains: number[];
-  neighbours: NeighbourComparison | null;
+  /** The outlines of the frames on either side, if both are reliable. */
+  neighbours: Path[] | null;
   /** Replaces an outline that has lost the car. */
   interpolatedOutline: Path | null;
 };
@@ -33,8 +33,6 @@ const PHOTO_BORDER: Path = [
   { x: 1, y: 1 },
   { x: 0, y: 1 },
 ];
-/** An outline that deviates less from its neighbours has no component for them to vote on. */
-const MIN_VOTE_DEVIATION = 0.004;
 
 /** The cut-out's paths in the photo's pixels, corrected with the neighbouring frames. */
 async function correctOutline({ photo, cutout, neighbours, interpolatedOutline }: FrameJob) {
@@ -42,10 +40,8 @@ async function correctOutline({ photo, cutout, neighbours, interpolatedOutline }
   if (interpolatedOutline) return scaleToPixels([interpolatedOutline]);
   const stored = unpackCutout(cutout);
   if (!neighbours) return scaleToPixels(stored.paths);
-  const { deviation, outlines } = neighbours;
-  const paths =
-    deviation > MIN_VOTE_DEVIATION ? await applyNeighbourVote(photo, stored, outlines) : stored.paths;
-  return removeRoofBumps(scaleToPixels(paths), scaleToPixels(outlines));
+  const paths = await applyNeighbourVote(photo, stored, neighbours);
+  return removeRoofBumps(scaleToPixels(paths), scaleToPixels(neighbours));
 }
 
 /** The outline in the picture's pixels, drawn in past the photo's pixels that mix car and old background. */
@@ -65,17 +61,25 @@ async function pathsOf(job: FrameJob) {
 async function sourceFor({ photo, transform, size }: FrameJob, region: Region) {
   const toPhoto = chain(toFractions(size), invert(transform), toPixels(photo));
   const corners = mapPoints(chain(toPixels(region), shift(region.left, region.top), toPhoto), CORNERS);
-  const part = regionAround(boundsOf(corners), SOURCE_BORDER, photo);
+  const needed = boundsOf(corners);
+  const part = regionAround(needed, SOURCE_BORDER, photo);
   const step = Math.hypot(toPhoto[0], toPhoto[3]);
   const decoded = narrowed(part, step > 1.3 ? Math.ceil(part.width / step) : part.width);
-  const border = { left: SOURCE_BORDER, top: SOURCE_BORDER, right: SOURCE_BORDER, bottom: SOURCE_BORDER };
+  const getBorderWidth = (overflowPx: number) =>
+    SOURCE_BORDER + Math.ceil((Math.max(0, overflowPx) * decoded.width) / part.width);
+  const border = {
+    left: getBorderWidth(-needed.x),
+    top: getBorderWidth(-needed.y),
+    right: getBorderWidth(needed.x + needed.width - photo.width),
+    bottom: getBorderWidth(needed.y + needed.height - photo.height),
+  };
   const source = await toRgb(
-    stretched(openPhoto(photo).extract(part), decoded).extend({ ...border, extendWith: 'copy' }),
+    stretched(openPhoto(photo).extract(part), decoded).extend({ ...border, extendWith: 'mirror' }),
   );
   const toDecoded = invert(regionToPhoto(decoded, part, photo));
   return {
     source,
-    toSource: chain(toPhoto, toFractions(photo), toDecoded, shift(SOURCE_BORDER, SOURCE_BORDER)),
+    toSource: chain(toPhoto, toFractions(photo), toDecoded, shift(border.left, border.top)),
   };
 }
 

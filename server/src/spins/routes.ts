@@ -5,7 +5,7 @@ import {
   spinPicturesSchema,
   spinSettingsSchema,
 } from '@lotlap/domain';
-import { previewFrame, spinLayout } from '@lotlap/imaging/spin';
+import { planLayout, previewFrame } from '@lotlap/imaging/spin';
 import { z } from 'zod';
 import { notFound } from '../db/query.ts';
 import { answers, type App, byId, MEMBER } from '../http/routing.ts';
@@ -51,7 +51,7 @@ export function spinRoutes(app: App, services: Services, reader: MediaReader) {
     async (request) => {
       const { backgroundMode, aligned, backgroundId } = request.body;
       const { lap, fingerprint } = await openPreview(services, refOf(request), request.body);
-      const { transforms, ...size } = spinLayout(await lap());
+      const { transforms, ...size } = await planLayout(await lap());
       const query = new URLSearchParams({
         backgroundMode,
         aligned: String(aligned),
