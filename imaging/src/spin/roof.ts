@@ -5,13 +5,13 @@ import { profileOf } from './profile.ts';
 
 const COLUMN_COUNT = 240;
 /** The roof is this fraction of the car's height, from the top. */
-export const ROOF_FRACTION = 0.18;
+const ROOF_FRACTION = 0.18;
 /** A protrusion with a steeper base is a spoiler or a corner of the roof. */
 const MAX_BASE_SLOPE = 0.25;
 
 // Lengths are fractions of the car's size, the square root of its area.
 const MIN_NOTCH_DEPTH = 0.004;
-const MIN_BUMP_HEIGHT = 0.012;
+const MIN_BUMP_HEIGHT = 0.007;
 const MAX_BUMP_WIDTH = 0.35;
 /** How far an aerial or a rail moves sideways between consecutive frames. */
 const MAX_BUMP_SHIFT = 0.2;

@@ -13,9 +13,9 @@ const CAR_HEIGHT_PX = 140;
  * fades out as the car's lower hull approaches `maxSlope`, where it leaves the floor for a flank or a mirror.
  */
 const LAYERS = [
-  { overhang: 0, offsetY: 0.008, blurX: 0.015, blurY: 0.007, opacity: 0.6, maxSlope: 1.1 },
-  { overhang: 0.08, offsetY: 0.018, blurX: 0.05, blurY: 0.02, opacity: 0.55, maxSlope: 2.6 },
-  { overhang: 0.13, offsetY: 0.04, blurX: 0.15, blurY: 0.055, opacity: 0.32, maxSlope: 4 },
+  { overhang: 0, offsetY: 0.01, blurX: 0.015, blurY: 0.007, opacity: 0.6, maxSlope: 1.1 },
+  { overhang: 0.08, offsetY: 0.03, blurX: 0.05, blurY: 0.02, opacity: 0.55, maxSlope: 2.6 },
+  { overhang: 0.13, offsetY: 0.05, blurX: 0.15, blurY: 0.055, opacity: 0.32, maxSlope: 4 },
 ];
 /** How steeply the floor under the car's edge recedes up the picture, away from the nearest tyre. */
 const FLOOR_SLOPE = 0.2;

@@ -4,16 +4,13 @@ import { regionToPhoto, traceOutline } from '../cutout/outline.ts';
 import type { Cutout } from '../cutout/stored.ts';
 import type { Photo } from '../intake/photo.ts';
 import { chain, mapPoints } from '../raster/affine.ts';
-import { areaOf, boundsOf, fillPaths, type Path, tracePaths } from '../raster/paths.ts';
+import { areaOf, fillPaths, type Path, tracePaths } from '../raster/paths.ts';
 import type { Plane } from '../raster/picture.ts';
 import { fillPixels, findThickComponents, maskWhere, meanOver, measureSoftIou } from '../raster/regions.ts';
-import { ROOF_FRACTION } from './roof.ts';
 import { toStandard } from './shape.ts';
 
 /** As a fraction of the car's area. A smaller part, such as a mirror, moves by its own width between frames. */
 const MIN_COMPONENT_AREA = 0.03;
-/** The roof hardly changes between frames. */
-const MIN_ROOF_COMPONENT_AREA = 0.002;
 /** A vote that would keep less of the outline's area than this is discarded. */
 const MIN_KEPT_AREA = 0.7;
 /** The models always differ by a thin band along the edge, which would connect every component. */
@@ -49,18 +46,15 @@ export async function applyNeighbourVote(photo: Photo, cutout: Cutout, neighbour
   const toGrid = invert(regionToPhoto(cutter, region, photo));
   const outline = mapPoints(toGrid, paths[0]!);
   const coverage = fillPaths([outline], cutter).data;
-  const bounds = boundsOf(outline);
-  const isOnRoof = (index: number) => index / cutter.width < bounds.y + ROOF_FRACTION * bounds.height;
-  const isLarge = (pixels: Int32Array) =>
-    pixels.length >=
-    (pixels.every(isOnRoof) ? MIN_ROOF_COMPONENT_AREA : MIN_COMPONENT_AREA) * areaOf(outline);
   const findLargeComponents = (mask: Plane) =>
-    findThickComponents(mask, EDGE_BAND_PX).components.filter(isLarge);
+    findThickComponents(mask, EDGE_BAND_PX).components.filter(
+      (pixels) => pixels.length >= MIN_COMPONENT_AREA * areaOf(outline),
+    );
   const included = findLargeComponents(
     maskWhere(cutter, (i) => coverage[i]! > 127 && Math.min(finder.data[i]!, cutter.data[i]!) < 160),
   );
   const excluded = findLargeComponents(
-    maskWhere(cutter, (i) => coverage[i]! <= 127 && Math.max(finder.data[i]!, cutter.data[i]!) > 25),
+    maskWhere(cutter, (i) => coverage[i]! <= 127 && Math.max(finder.data[i]!, cutter.data[i]!) > 60),
   );
   if (included.length + excluded.length === 0) return paths;
 
