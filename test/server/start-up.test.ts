@@ -1,3 +1,4 @@
+import { cp, mkdtemp, rm, truncate } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -29,6 +30,17 @@ test('every missing or wrong setting is listed at once', async () => {
 
 test('a missing model is named', async () => {
   expect(await refusal('work', { ...variables, MODELS_DIR: tmpdir() })).toMatch(/lacks the model .*\.onnx/);
+});
+
+test.each([0, 1_000_000])('a model that is truncated to %i bytes is named', async (byteCount) => {
+  const directory = await mkdtemp(join(tmpdir(), 'lotlap-test-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  await cp(variables.MODELS_DIR, directory, { recursive: true });
+  await truncate(join(directory, 'u2netp.onnx'), byteCount);
+
+  expect(await refusal('work', { ...variables, MODELS_DIR: directory })).toContain(
+    'has a damaged or unreadable u2netp.onnx',
+  );
 });
 
 test.each([

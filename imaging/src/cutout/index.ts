@@ -6,6 +6,7 @@ import { MODELS } from './models.ts';
 import { runModels } from './predict.ts';
 
 export type { FrameFacts };
+export { readModel } from './model-file.ts';
 
 export const MODEL_FILES = Object.values(MODELS).map(({ file }) => file);
 

@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import proto, { type onnx as Onnx } from 'onnx-proto';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { Plane, Rgb } from '../raster/picture.ts';
+import { readModel } from './model-file.ts';
 import { type ModelName, MODELS } from './models.ts';
 
 const { ModelProto, TensorProto } = proto.onnx;
@@ -33,7 +33,7 @@ function allowAnySize(graph: Onnx.GraphProto) {
 }
 
 async function load(path: string, name: ModelName) {
-  const model = ModelProto.decode(await readFile(path));
+  const model = await readModel(path);
   const graph = model.graph as Onnx.GraphProto;
   if (MODELS[name].anySize) allowAnySize(graph);
   keepOnlyOutput(graph, MODELS[name].output);

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Refusal } from '@lotlap/domain';
-import { MODEL_FILES } from '@lotlap/imaging/cutout';
+import { MODEL_FILES, readModel } from '@lotlap/imaging/cutout';
 import { createSmtpCodeSender } from '../auth/code-sender.ts';
 import { connectDatabase } from '../db/connect.ts';
 import { migrateDatabase } from '../db/migrate.ts';
@@ -54,14 +54,17 @@ export const openServices = async (settings: Settings): Promise<Services> => ({
   settings,
 });
 
-export function requireModels(settings: Settings) {
+export async function requireModels(settings: Settings) {
   const directory = requireModelsDirectory(settings);
   const missing = MODEL_FILES.filter((file) => !existsSync(join(directory, file)));
-  if (missing.length === 0) return;
-  throw new Refusal(
-    'unavailable',
-    `MODELS_DIR (${directory}) lacks the model ${missing.join(' and ')}. See docs/models.md.`,
-  );
+  const createRefusal = (problem: string) =>
+    new Refusal('unavailable', `MODELS_DIR (${directory}) ${problem}. See docs/models.md.`);
+  if (missing.length > 0) throw createRefusal(`lacks the model ${missing.join(' and ')}`);
+  for (const file of MODEL_FILES) {
+    await readModel(join(directory, file)).catch((error: Error) => {
+      throw createRefusal(`has a damaged or unreadable ${file} (${describeError(error)})`);
+    });
+  }
 }
 
 export function requireViewerBuild({ VIEWER_DIR }: Settings) {

@@ -7,7 +7,7 @@ import { superviseWorker } from './supervise.ts';
 
 main(async () => {
   const settings = readSettings(process.env);
-  if (settings.WORKERS > 0) requireModels(settings);
+  if (settings.WORKERS > 0) await requireModels(settings);
   requireViewerBuild(settings);
   const services = await openServices(settings);
 

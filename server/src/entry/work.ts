@@ -7,7 +7,7 @@ import { superviseWorker } from './supervise.ts';
 main(async () => {
   // What is wrong from the start is said once here, rather than by a worker that restarts for ever.
   const settings = readSettings(process.env);
-  requireModels(settings);
+  await requireModels(settings);
   await (await openStores(settings)).db.$client.end();
   for (const warning of missingTools(settings)) console.warn(`${warning}.`);
 
