@@ -48,6 +48,9 @@ export function pictureOfPlace(vehicle: VehicleDetail, { frameIndex }: HotspotPl
 export const frameName = ({ kind, index }: Pick<Frame, 'kind' | 'index'>, angleCount: number) =>
   kind === 'exterior' ? `Frame ${index + 1} · ${viewName(index, angleCount)}` : `Interior frame ${index + 1}`;
 
+export const countHotspots = ({ hotspots }: VehicleDetail, { kind, index }: Pick<Frame, 'kind' | 'index'>) =>
+  hotspots.filter(({ target, frameIndex }) => target === kind && frameIndex === index).length;
+
 export function originalTurntable(vehicle: VehicleDetail): Turntable {
   const lap = lapOf(vehicle, 'exterior');
   return { aspect: aspectOf(lap.find(Boolean)), pictures: lap.map((frame) => frame && sourceOf(frame)) };

@@ -1,6 +1,7 @@
 import { until } from '@lotlap/dev/client';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { anyJpeg } from '../support/photos.ts';
 import { SIDEWAYS } from './phone.ts';
 import { appSuite, POLL_OPTIONS } from './suite.ts';
 
@@ -130,4 +131,22 @@ test('an imported lap is ordered 1, 2 … 10, starts at the chosen nose and foll
   await phone.see(/damaged, cut off or not a picture/);
   const { frames } = await stored(({ photoCount }) => photoCount === 23);
   expect(frames.slice(0, 5).map(({ width }) => width - 600)).toEqual([3, 1, 47, 45, 43]);
+});
+
+test('a chosen photo replaces one frame and no other', async () => {
+  const dealer = await suite.server.addDealer();
+  const { id, frames } = await dealer.addSampleVehicle('captured');
+  const phone = await suite.phone();
+  await phone.signIn(dealer.email, `vehicles/${id}/exterior`);
+
+  await phone.button('Frame 8: Done').click();
+  await phone.choose('Choose photo', {
+    name: '8.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await anyJpeg(800, 600),
+  });
+
+  const replacement = expect.objectContaining({ index: 7, headingDeg: 70, width: 800, height: 600 });
+  const getFrames = async () => (await dealer.api.vehicles.get(id)).frames;
+  await expect.poll(getFrames, POLL_OPTIONS).toEqual(frames.with(7, replacement));
 });

@@ -1,22 +1,20 @@
-import { type Frame, FRAME_FAULT_LABELS, type FrameKind } from '@lotlap/domain';
+import { type Frame, type FrameKind } from '@lotlap/domain';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { FaultList } from '@/components/FaultList';
 import { Icon } from '@/components/Icon';
-import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
-import { Sheet } from '@/components/Sheet';
 import { Thumbnail } from '@/components/Thumbnail';
 import { Touchable } from '@/components/Touchable';
 import { colors, space } from '@/constants/theme';
 import { useOnline } from '@/context/ServicesContext';
 import { useShoot } from '@/hooks/useShoot';
 import type { LotVehicle } from '@/sync/lot';
-import { entryOfPhoto, type UploadState, uploadStateOf } from '@/sync/progress';
-import { finishedSourceOf, frameName, lapOf, type PictureSource, sourceOf } from '@/utils/frames';
+import { type UploadState, uploadStateOf } from '@/sync/progress';
+import { finishedSourceOf, lapOf, type PictureSource, sourceOf } from '@/utils/frames';
 import { countOf } from '@/utils/text';
+import { FrameSheet } from './FrameSheet';
 
 const STATES = {
   missing: { label: 'Not shot', tone: 'hint' },
@@ -57,8 +55,6 @@ export function FrameGrid({ vehicle, kind }: { vehicle: LotVehicle; kind: FrameK
   const lap = lapOf(vehicle, kind);
   const stateOf = (frame: Frame | null) => (frame ? uploadStateOf(vehicle.unsent, frame.id) : 'missing');
   const faulty = lap.flatMap((frame) => (frame?.fault ? frame : []));
-  const frame = opened === null ? null : lap[opened];
-  const problem = frame && entryOfPhoto(vehicle.unsent, frame.id)?.problem;
 
   // The spin preview downloads the finished pictures anyway, and they are far smaller than the frame previews.
   const getThumbnailSource = (each: Frame) => (online ? finishedSourceOf(vehicle, each) : sourceOf(each));
@@ -92,16 +88,13 @@ export function FrameGrid({ vehicle, kind }: { vehicle: LotVehicle; kind: FrameK
         </View>
       </Section>
       {opened !== null && (
-        <Sheet title={frameName({ kind, index: opened }, vehicle.angleCount)} onClose={() => setOpened(null)}>
-          {frame && <Thumbnail width="100%" fit="contain" {...sourceOf(frame)} />}
-          {frame?.fault && <Notice tone="warning" message={FRAME_FAULT_LABELS[frame.fault]} />}
-          {problem && <Notice tone="error" title="Upload failed" message={problem.message} />}
-          <Button
-            label={frame ? 'Retake' : 'Shoot this angle'}
-            icon="camera"
-            onPress={() => retake(opened)}
-          />
-        </Sheet>
+        <FrameSheet
+          vehicle={vehicle}
+          kind={kind}
+          index={opened}
+          onRetake={() => retake(opened)}
+          onClose={() => setOpened(null)}
+        />
       )}
     </>
   );

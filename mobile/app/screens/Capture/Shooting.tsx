@@ -13,7 +13,7 @@ import { useServices } from '@/context/ServicesContext';
 import type { Lens } from '@/device/types';
 import { useSize } from '@/hooks/useSize';
 import type { LotVehicle } from '@/sync/lot';
-import { fitInside, isWhole } from '@/utils/frames';
+import { countHotspots, fitInside, isWhole } from '@/utils/frames';
 import { countOf } from '@/utils/text';
 import { ManualAngle, ModeSwitch, Progress, Prompt, ShutterButton } from './Controls';
 import { Guides } from './Guides';
@@ -48,20 +48,18 @@ export function Shooting({ vehicle, kind, retake, onFiled, onBroken, onClose, on
     [session],
   );
 
-  const finishRetake = useEffectEvent(() => {
-    const marked = vehicle.hotspots.filter(
-      ({ target, frameIndex }) => target === kind && frameIndex === retake,
-    );
-    if (marked.length > 0)
+  const finishRetake = useEffectEvent((index: number) => {
+    const hotspotCount = countHotspots(vehicle, { kind, index });
+    if (hotspotCount > 0)
       toast.warning(
-        `The new photo may have moved ${countOf(marked.length, 'hotspot')}. Check on the Hotspots tab.`,
+        `The new photo may have moved ${countOf(hotspotCount, 'hotspot')}. Check on the Hotspots tab.`,
       );
     onClose();
   });
   const retaken = retake !== undefined && allTaken && settled;
   useEffect(() => {
-    if (retaken) finishRetake();
-  }, [retaken]);
+    if (retaken) finishRetake(retake);
+  }, [retaken, retake]);
 
   return (
     <SafeAreaView style={[styles.screen, landscape && styles.sideways]}>
