@@ -1,4 +1,5 @@
 import {
+  type ColumnMatch,
   FEED_FIELD_LABELS,
   FEED_FIELDS,
   type FeedField,
@@ -11,16 +12,20 @@ import {
 /** What a row says about a car. A blank cell is left out, so that it never wipes what someone typed. */
 export type FeedCar = { row: number; fields: VehicleFields; hasStockNo: boolean };
 
-const NO_VALUE = /^(#?n\/a|null|none|unknown|[-–—]+)$/i;
+const NO_VALUE = /^(#?n\/a|#(name|ref|value)[?!]|null|none|unknown|[-–—]+)$/i;
 /** What a title says when the odometer cannot be relied on. */
-const NO_MILEAGE = /^(exempt|tmu|na|nan)$/i;
+const NO_MILEAGE = /^(exempt|tmu|na|nan|-1)$/i;
 
-/** Spreadsheets guard leading zeros as ="00123" or '00123. */
+const MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+/** A spreadsheet saves the text 9-3 as 3-Sep, and 12-34 as Dec-34. */
+const SPREADSHEET_DATE = new RegExp(`^(\\d{1,2}-${MONTH}|${MONTH}-\\d{2})$`);
+
+/** Spreadsheets guard leading zeros as ="00123" or '00123. The parser keeps quotes that a space follows. */
 function tidyCell(cell: string) {
   const text = cell
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
-    .replace(/^="(.*)"$|^'(\d+)$/, '$1$2')
+    .replace(/^=?"([^"]*)"$|^'(\d+)$/, '$1$2')
     .normalize();
   return NO_VALUE.test(text) ? '' : text;
 }
@@ -36,7 +41,7 @@ const withoutDecimals = (number: string) => number.replace(/(?<=\d)[.,]\d{1,2}$/
 export function readCar(
   row: number,
   cellOf: (field: FeedField) => string,
-  mileageHeader: string,
+  columns: ColumnMatch,
 ): FeedCar | string {
   const cells = Object.fromEntries(
     FEED_FIELDS.map((field) => [field, tidyCell(cellOf(field).slice(0, 1000))]),
@@ -49,6 +54,9 @@ export function readCar(
     return `${FEED_FIELD_LABELS[garbled]} has unreadable letters${quote(garbled)}. Save the file as CSV UTF-8`;
   if (/^\d([.,]\d+)?E\+\d+$/i.test(cells.stockNo))
     return `A spreadsheet has rounded the stock number${quote('stockNo')}`;
+  const dateField = FEED_FIELDS.find((field) => SPREADSHEET_DATE.test(cells[field]));
+  if (dateField)
+    return `A spreadsheet has turned ${FEED_FIELD_LABELS[dateField]} into a date${quote(dateField)}`;
 
   const mileage = NO_MILEAGE.test(cells.mileage)
     ? ''
@@ -56,7 +64,9 @@ export function readCar(
   const namedUnit =
     unitIn(cells.mileageUnit) ??
     ({ k: 'km', m: 'mi' } as const)[cells.mileageUnit.toLowerCase() as 'k' | 'm'];
-  if (mileage && cells.mileageUnit && !namedUnit)
+  // An "Odometer Type" column holds the unit in some feeds, and a title's "Actual" or "Exempt" in others.
+  const isUnitColumn = !/type$/i.test(columns.mileageUnit ?? '');
+  if (mileage && cells.mileageUnit && !namedUnit && isUnitColumn)
     return `The mileage unit must be mi or km${quote('mileageUnit')}`;
 
   const vin = tidyVin(cells.vin);
@@ -69,7 +79,10 @@ export function readCar(
     model: cells.model,
     ...(cells.trim && { trim: cells.trim }),
     ...(cells.color && { color: cells.color }),
-    ...(mileage && { mileage, mileageUnit: unitIn(cells.mileage) ?? namedUnit ?? unitIn(mileageHeader) }),
+    ...(mileage && {
+      mileage,
+      mileageUnit: unitIn(cells.mileage) ?? namedUnit ?? unitIn(columns.mileage ?? ''),
+    }),
   });
   if (data) return { row, fields: data, hasStockNo };
   const { message, path } = error.issues[0]!;

@@ -6,11 +6,12 @@ import { type ColumnMatch, FEED_FIELDS, type FeedField } from '@lotlap/domain';
  * letters and digits alone. Where a file has several, the earlier name wins.
  */
 const NAMES: Record<FeedField, string[]> = {
-  vin: ['vin', 'vinnumber', 'vinno', 'vehicleidentificationnumber'],
+  vin: ['vin', 'vinnumber', 'vinno', 'vehicleidentificationnumber', 'serialno', 'serialnumber'],
   stockNo: ['stock', 'stocknumber', 'stockno', 'stocknum', 'stockid', 'stk', 'stkno', 'id'],
   year: ['year', 'modelyear', 'yr'],
-  make: ['make', 'brand', 'manufacturer', 'makename'],
-  model: ['model', 'modelname'],
+  // Beside MakeName and ModelName, Make and Model hold codes such as HOND.
+  make: ['makename', 'make', 'brand', 'manufacturer'],
+  model: ['modelname', 'model'],
   trim: ['trim', 'trimlevel', 'series'],
   color: [
     'exteriorcolor',
@@ -19,6 +20,7 @@ const NAMES: Record<FeedField, string[]> = {
     'extcolour',
     'color',
     'colour',
+    'exteriorcolordescription',
     'extcolorgeneric',
     'exterior',
   ],
@@ -35,7 +37,16 @@ const NAMES: Record<FeedField, string[]> = {
     'km',
     'kms',
   ],
-  mileageUnit: ['mileageunit', 'mileageunits', 'odometerunit', 'odometerunits', 'odometeruom'],
+  mileageUnit: [
+    'mileageunit',
+    'mileageunits',
+    'odometerunit',
+    'odometerunits',
+    'mileageuom',
+    'odometeruom',
+    'mileagetype',
+    'odometertype',
+  ],
 };
 
 const UNIT_SUFFIX = /(?<=mileage|odometer)(in)?(mi|miles|kms?|kilomet(er|re)s)$/;
@@ -46,7 +57,9 @@ const withoutPath = (header: string) => plain(header.split('/').at(-1)!);
 const withoutAffixes = (header: string) =>
   withoutPath(header).replace(VEHICLE_PREFIX, '').replace(UNIT_SUFFIX, '');
 
-function recognise(field: FeedField, headers: string[]) {
+function recognise(field: FeedField, allHeaders: string[]) {
+  // Without their paths, interior/color and interior/trim would pass for the car's own.
+  const headers = allHeaders.filter((header) => !/interior\//i.test(header));
   for (const spell of [plain, withoutPath, withoutAffixes]) {
     const spelled = headers.map(spell);
     // A bare "id" is the car's only at the top level: "dealer/id" is not.

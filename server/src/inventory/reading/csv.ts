@@ -3,7 +3,7 @@ import { Refusal } from '@lotlap/domain';
 import { type Options, parse } from 'csv-parse';
 import { parse as parseText } from 'csv-parse/sync';
 import { countRecognised } from './columns.ts';
-import { MAX_COLUMNS, readText, type Row, type Table } from './table.ts';
+import { isVin, MAX_COLUMNS, readText, type Row, type Table } from './table.ts';
 
 const DELIMITERS = [',', '\t', ';', '|'];
 const MAX_TITLE_ROWS = 20;
@@ -18,14 +18,17 @@ const optionsFor = (delimiter: string): Options => ({
   skip_records_with_error: true,
 });
 
-const filled = (cells: string[]) => cells.filter((cell) => cell.trim()).length;
+const LINE_BREAK = /\r\n|\n|\r/;
+
+/** Control characters count as blank, because some systems end a file with Ctrl-Z. */
+const countValues = (cells: string[]) => cells.filter((cell) => /[^\s\p{Cc}]/u.test(cell)).length;
 
 /** The header is the row, under any delimiter, with the most names that we know, or else the most cells. */
 function findHeader(start: string) {
   const candidates = DELIMITERS.flatMap((delimiter) =>
     parseText(start, { ...optionsFor(delimiter), to: MAX_TITLE_ROWS }).map((cells, at) => {
       const known = countRecognised(cells.slice(0, MAX_COLUMNS));
-      return { delimiter, row: at + 1, cells, known: known > 2 ? known : 0, width: filled(cells) };
+      return { delimiter, row: at + 1, cells, known: known > 2 ? known : 0, width: countValues(cells) };
     }),
   );
   const [best] = candidates.toSorted((a, b) => b.known - a.known || a.row - b.row);
@@ -35,13 +38,30 @@ function findHeader(start: string) {
   );
 }
 
+/**
+ * In a file that quotes nothing, a cell that starts with a quotation mark joins every row up to the next mark into
+ * one record. Returns those rows, or else the record itself.
+ */
+function splitJoinedRows(record: string[], delimiter: string, columnCount: number) {
+  if (!record.some((cell) => LINE_BREAK.test(cell))) return [record];
+  const lines = record.join(delimiter).split(LINE_BREAK);
+  const rows = lines.map((line) => line.split(delimiter));
+  const vins = rows
+    .filter((cells) => cells.length >= columnCount)
+    .flatMap((cells) => cells.find(isVin) ?? []);
+  return new Set(vins).size > 1 ? rows : [record];
+}
+
 export function openCsv(path: string, start: string, endsWithLineBreak: boolean): Table {
   const header = findHeader(start);
   if (!header) throw new Refusal('unreadable', 'The file has no header row');
   const width = header.cells.findLastIndex((cell) => cell.trim()) + 1;
   if (width > MAX_COLUMNS) throw new Refusal('too_large', `The file has more than ${MAX_COLUMNS} columns`);
 
-  const { delimiter, row: headerRow, cells: headers } = header;
+  const { delimiter } = header;
+  const hasHeader = !header.cells.some(isVin);
+  const headers = hasHeader ? header.cells : header.cells.map((_, index) => `Column ${index + 1}`);
+  const firstDataRow = hasHeader ? header.row + 1 : header.row;
 
   async function* rows(): AsyncIterable<Row> {
     const parser = parse({ ...optionsFor(delimiter), max_record_size: MAX_ROW_CHARACTERS });
@@ -51,15 +71,17 @@ export function openCsv(path: string, start: string, endsWithLineBreak: boolean)
     // One row is held back, because only the last can be cut off.
     let held: Row | undefined;
     let row = 0;
-    for await (const cells of pipeline(readText(path), parser, () => {}) as AsyncIterable<string[]>) {
-      if (++row <= headerRow || filled(cells) === 0) continue;
-      if (held) yield held;
-      const shifted = filled(cells.slice(headers.length)) > 0;
-      held = {
-        row,
-        cells,
-        flaw: shifted ? `It has ${cells.length} cells, and the header has ${width}` : undefined,
-      };
+    for await (const record of pipeline(readText(path), parser, () => {})) {
+      for (const cells of splitJoinedRows(record, delimiter, width)) {
+        if (++row < firstDataRow || countValues(cells) === 0) continue;
+        if (held) yield held;
+        const shifted = countValues(cells.slice(headers.length)) > 0;
+        held = {
+          row,
+          cells,
+          flaw: shifted ? `It has ${cells.length} cells, and the header has ${width}` : undefined,
+        };
+      }
     }
     const short = held && held.row === row && held.cells.length < width && !endsWithLineBreak && !unclosed;
     if (held) yield short ? { ...held, cutOff: true, flaw: 'The file is cut off in this row' } : held;

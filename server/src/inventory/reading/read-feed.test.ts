@@ -27,6 +27,11 @@ const carsIn = async (content, chosen) => (await read(content, chosen)).cars.map
 const table = (rows, delimiter = ',', end = '\n') =>
   rows.map((cells) => cells.join(delimiter) + end).join('');
 const withCell = (name, cell) => table([HEADER, CELLS.with(HEADER.indexOf(name), cell)]);
+const withColumn = (name, cell) =>
+  table([
+    [...HEADER, name],
+    [...CELLS, cell],
+  ]);
 const CLEAN = table([HEADER, CELLS]);
 
 test.each([
@@ -69,6 +74,19 @@ test.each([
     ),
   ],
   ['trailing delimiters and no last line break', `${HEADER},,\n${CELLS},,`],
+  [
+    'a space after each closing quotation mark',
+    table([HEADER, CELLS].map((cells) => cells.map((cell) => `"${cell}" `))),
+  ],
+  ['Ctrl-Z on its last line', `${CLEAN}\x1a`],
+  ['Ctrl-Z after its last cell', `${CLEAN.trimEnd()}\x1a`],
+  [
+    'a code beside the name of the make',
+    table([
+      [...HEADER, 'MakeName'],
+      [...CELLS.with(3, 'SKOD'), CAR.make],
+    ]),
+  ],
   ['a guarded stock number', withCell('Stock', '="00417"')],
   ['a year with decimals', withCell('Year', '2021.0')],
   ...['"27,302"', '27.302', '27 302', '27302.0', '"27,302.00"'].map((cell) => [
@@ -84,13 +102,10 @@ test.each([
   [withCell('Mileage', '27302km'), 'km'],
   [CLEAN.replace('Mileage', 'Odometer (km)'), 'km'],
   [CLEAN.replace('Mileage', 'Kilometres'), 'km'],
-  [
-    table([
-      [...HEADER, 'mileage.unit'],
-      [...CELLS, 'KM'],
-    ]),
-    'km',
-  ],
+  [withColumn('mileage.unit', 'KM'), 'km'],
+  [withColumn('Mileage UOM', 'KM'), 'km'],
+  [withColumn('Odometer Type', 'KM'), 'km'],
+  [withColumn('Odometer Type', 'Actual'), undefined],
 ])('mileage keeps its unit (%#)', async (content, mileageUnit) => {
   expect(await carsIn(content)).toEqual([{ ...CAR, mileageUnit }]);
 });
@@ -119,6 +134,7 @@ test('a bad row is skipped with its spreadsheet row and reason, and the rest goe
 test.each([
   [Buffer.from(CLEAN.replace('Škoda', 'Citroën'), 'latin1'), /Save the file as CSV UTF-8/],
   [withCell('Stock', '1.23E+11'), /rounded the stock number/],
+  [withCell('Model', '3-Sep'), /turned Model into a date: "3-Sep"/],
 ])('a value that saving has damaged is not guessed (%#)', async (content, reason) => {
   expect(await read(content)).toMatchObject({
     cars: [],
@@ -136,6 +152,34 @@ test.each([`${CLEAN}${OTHER},12,2021,Ford,Foc`, `${CLEAN}${OTHER},12,2021,Ford,"
     });
   },
 );
+
+test("a spreadsheet's error value counts as blank", async () => {
+  expect(await carsIn(withCell('Trim', '#NAME?'))).toEqual([{ ...CAR, trim: undefined }]);
+});
+
+test('a VIN that is guarded as a formula counts as listed', async () => {
+  expect((await read(withCell('VIN', `="${VIN}"`))).vins).toEqual(new Set([VIN]));
+});
+
+test('rows between two stray quotation marks keep their own values', async () => {
+  const otherCar = { ...CAR, vin: OTHER, mileage: 5 };
+  const rows = [
+    ['Notes', ...HEADER],
+    ['"Best deal in town', ...CELLS],
+    ['Wheels are 19"', ...Object.values(otherCar)],
+  ];
+  expect(await carsIn(table(rows, '|'))).toEqual([CAR, otherCar]);
+});
+
+test('a quoted note with another VIN on a line of its own stays one cell', async () => {
+  const content = withColumn('Notes', `"Twin of\n${OTHER}\n${'option,'.repeat(20)}"`);
+  expect(await read(content)).toMatchObject({ cars: [{ fields: CAR }], skipped: [] });
+});
+
+test('a file with no header row gets numbered columns, and keeps its first car', async () => {
+  const columns = Object.fromEntries(Object.keys(CAR).map((field, index) => [field, `Column ${index + 1}`]));
+  expect(await carsIn(table([CELLS]), columns)).toEqual([CAR]);
+});
 
 test('unknown columns are named, and can be chosen', async () => {
   const header = ['FIN', 'Nr', 'Baujahr', 'Marke', 'Typ', 'Linie', 'Farbe', 'Stand'];
@@ -187,6 +231,13 @@ describe('XML', () => {
     ).toMatchObject([{ make: 'Kia', mileage: 5, mileageUnit: 'km' }]);
   });
 
+  test("the interior's trim is not taken for the car's", async () => {
+    const [car] = await carsIn(
+      `<lot><car>${basics(VIN)}<interior><trim>Leather</trim></interior></car></lot>`,
+    );
+    expect(car).not.toHaveProperty('trim');
+  });
+
   test('one that breaks off keeps its whole cars, and entities are never expanded', async () => {
     expect(await read(META.slice(0, -60))).toMatchObject({ cutOff: true, cars: [{ fields: { vin: VIN } }] });
     const declared = `<!DOCTYPE lot [<!ENTITY make "Kia">]><lot><car>${basics(VIN).replace('Škoda', '&make;')}</car></lot>`;
@@ -197,6 +248,8 @@ describe('XML', () => {
 test.each([
   ['', /empty/],
   [Buffer.from('PK\x03\x04\x14\0\0\0'), /save it as CSV/],
+  [JSON.stringify([CAR]), /not a CSV, TSV or XML feed/],
+  [`<html><table><tr><td>${VIN}</td></tr></table></html>`, /save it as CSV/],
   ['<html><body>Please sign in</body></html>', /no vehicle/],
   [`${HEADER}\n${'x\n'.repeat(MAX_FEED_ROWS + 1)}`, /more than 50,000 rows/],
 ])('a file that cannot be used is refused with its cause (%#)', (content, message) =>

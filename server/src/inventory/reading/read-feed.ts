@@ -11,11 +11,12 @@ import {
 import { type FeedCar, readCar } from './car.ts';
 import { layoutOf, matchColumns } from './columns.ts';
 import { openCsv } from './csv.ts';
-import { readText, type Table } from './table.ts';
+import { readText, type Table, WRONG_FORMAT_MESSAGE } from './table.ts';
 import { openXml } from './xml.ts';
 
 const REQUIRED: FeedField[] = ['vin', 'year', 'make', 'model'];
 const VIN_SHAPE = /\b[A-HJ-NPR-Z\d]{17}\b/gi;
+const JSON_START = /^(\[\s*)?\{\s*"/;
 
 export type FeedOrder = { path: string; chosen?: ColumnMatch; remembered: Record<string, ColumnMatch> };
 
@@ -44,8 +45,8 @@ async function lastBytes(path: string) {
 async function openTable(path: string, endsWithLineBreak: boolean): Promise<Table> {
   const [start = '']: string[] = await readText(path).take(1).toArray();
   if (!start.trim()) throw new Refusal('unreadable', 'The file is empty');
-  if (start.slice(0, 100).includes('\0'))
-    throw new Refusal('unreadable', 'This is not a CSV, TSV or XML file. From a spreadsheet, save it as CSV');
+  const isBinary = start.slice(0, 100).includes('\0');
+  if (isBinary || JSON_START.test(start)) throw new Refusal('unreadable', WRONG_FORMAT_MESSAGE);
   return start.trimStart().startsWith('<') ? openXml(path) : openCsv(path, start, endsWithLineBreak);
 }
 
@@ -80,16 +81,17 @@ export async function readFeed({ path, chosen, remembered }: FeedOrder): Promise
     if (feed.cars.length + feed.skipped.length >= MAX_FEED_ROWS)
       throw new Refusal('too_large', `The file has more than ${MAX_FEED_ROWS.toLocaleString('en-US')} rows`);
     const cellOf = (field: FeedField) => cells[indexOf.get(field)!] ?? '';
-    const car = flaw ?? readCar(row, cellOf, columns.mileage ?? '');
-    const vin = tidyVin(cellOf('vin').slice(0, 100));
+    const car = flaw ?? readCar(row, cellOf, columns);
+    const isSkipped = typeof car === 'string';
+    const vin = isSkipped ? tidyVin(cellOf('vin').slice(0, 100)) : car.fields.vin;
     feed.cutOff ||= cutOff;
     feed.vins.add(vin);
     // A stray quotation mark or delimiter can hide a car in another cell. It is still on the lot.
-    for (const cell of cells.filter((each) => flaw || each.includes('\n'))) {
+    for (const cell of cells.filter((each) => isSkipped || each.includes('\n'))) {
       for (const [hidden] of cell.matchAll(VIN_SHAPE)) feed.vins.add(hidden.toUpperCase());
     }
 
-    if (typeof car === 'string') feed.skipped.push({ row, reason: car });
+    if (isSkipped) feed.skipped.push({ row, reason: car });
     else if (firstRowOf.has(vin))
       feed.skipped.push({ row, reason: `The same VIN is in row ${firstRowOf.get(vin)}` });
     else {

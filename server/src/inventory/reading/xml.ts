@@ -1,8 +1,10 @@
-import { Refusal, vinSchema } from '@lotlap/domain';
+import { Refusal } from '@lotlap/domain';
 import { SaxesParser } from 'saxes';
-import { MAX_COLUMNS, readText, type Row, type Table } from './table.ts';
+import { isVin, MAX_COLUMNS, readText, type Row, type Table, WRONG_FORMAT_MESSAGE } from './table.ts';
 
 const MAX_DEPTH = 32;
+/** Many systems export an .xls file that holds an HTML table or Excel 2003 XML. */
+const SPREADSHEET_ROOT = /^\/(html|workbook)\//i;
 
 /** An attribute, or the end of an element. `text` is null for an element that holds others. */
 type Node = { path: string; text: string | null };
@@ -58,8 +60,7 @@ async function survey(file: string) {
         seen.set(path, tally);
         tally.count++;
         tally.hasText ||= text !== null;
-        if (text?.trim().length === 17 && /\d$/.test(text.trim()) && vinSchema.safeParse(text).success)
-          tally.vins++;
+        if (text && isVin(text)) tally.vins++;
       }
     }
     if (seen.size > MAX_COLUMNS)
@@ -75,6 +76,7 @@ async function survey(file: string) {
       broken ? `The XML is broken at line ${broken}` : 'The file lists no vehicle with a 17-character VIN',
     );
   }
+  if (SPREADSHEET_ROOT.test(vinPath)) throw new Refusal('unreadable', WRONG_FORMAT_MESSAGE);
 
   const perCar = seen.get(ancestors.at(-1)!)?.count ?? 1;
   const record =
@@ -99,7 +101,7 @@ export async function openXml(file: string): Promise<Table> {
           row: row + 1,
           cells,
           cutOff: true,
-          flaw: `The XML is cut off or broken at line ${nodes.message}`,
+          flaw: `No car was read from here on: the XML is cut off or broken at line ${nodes.message}`,
         };
         return;
       }
