@@ -42,7 +42,7 @@ export function createKeyring(secretKey: string) {
       } catch {
         throw new Refusal(
           'conflict',
-          "The server's key has changed since this secret was saved. Enter it again",
+          "Lotlap's encryption key has changed since this secret was saved. Enter it again",
         );
       }
     },

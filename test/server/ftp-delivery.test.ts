@@ -1,4 +1,4 @@
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -96,7 +96,7 @@ describe.each([
     const { login } = await start();
     expect(await tryTarget({ protocol, ...login, secret: 'not-it' })).toEqual({
       ok: false,
-      message: expect.stringMatching(/530 Login incorrect|authentication/),
+      message: expect.stringMatching(/530 Login incorrect|did not accept the user name and password/),
     });
   });
 });
@@ -161,6 +161,28 @@ test.each(['drop', 'withhold'])(
     for (const name of FILES.slice(0, 8)) expect([...ftp.files.get(name).subarray(-2)]).toEqual([0xff, 0xd9]);
   },
 );
+
+describe.skipIf(!vsftpd)('a server that refuses every rename', () => {
+  const start = async () => untilTestEnds(await startVsftpd(vsftpd, undefined, ['cmds_denied=RNFR']));
+
+  test('fails the connection test', async () => {
+    expect(await tryTarget((await start()).login)).toEqual({ ok: false, message: '550 Permission denied.' });
+  });
+
+  test('keeps the file that a delivery would replace', async () => {
+    const { root, login } = await start();
+    await writeFile(join(root, FILES[0]), 'previous photo');
+    await addTarget(login);
+    expect(await publish()).toMatchObject({ state: 'failed' });
+    expect(await readFile(join(root, FILES[0]), 'utf8')).toBe('previous photo');
+  });
+});
+
+test.skipIf(!rclone)('an SFTP path that starts with ~ is in the home directory', async () => {
+  const { root, login } = untilTestEnds(await startSftp(rclone));
+  await tryTarget({ protocol: 'sftp', ...login, path: '~/in' });
+  expect(await readdir(root)).toEqual(['in']);
+});
 
 describe('"Test connection" says which protocol to choose', () => {
   test.each(['ftp', 'ftps'])('for an SSH greeting on a target set to %s', async (protocol) => {

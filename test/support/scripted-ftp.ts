@@ -38,7 +38,7 @@ export async function startScriptedFtp(
         say('350 To what?');
       } else if (command === 'RNTO' && !files.has(name)) {
         files.set(name, files.get(renaming)!).delete(renaming);
-        appeared.push(name);
+        if (!name.endsWith('.part')) appeared.push(name);
         say('250 Renamed');
       } else if (command === 'DELE') say(files.delete(name) ? '250 Deleted' : '550 No such file');
       else say(/USER|TYPE|STRU/.test(line) ? '230 Fine' : '550 No');

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { targets } from '../db/schema/index.ts';
 import { connect, type Connection, type OutboundServices } from '../outbound/connection.ts';
+import { putWhole } from '../outbound/file-server.ts';
 import { openFiles } from '../outbound/open-files.ts';
 import type { Ref } from '../vehicles/records.ts';
 import { getTarget, recordResult } from './targets.ts';
@@ -13,7 +14,7 @@ const TEST_FILE = 'lotlap-test.part';
 async function writeTestFile(connection: Connection) {
   const server = await openFiles(connection);
   await server.enter(connection.path);
-  await server.write(TEST_FILE, Buffer.from('Lotlap can write here.\n'));
+  await putWhole(server, TEST_FILE, Buffer.from('Lotlap can write here.\n'));
   await server.remove(TEST_FILE);
   return `${server.welcome} — the folder accepts files`;
 }

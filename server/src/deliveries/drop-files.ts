@@ -53,7 +53,7 @@ export async function dropFiles(
   );
   const stale = await db.select().from(deliveredFiles).where(isStale);
 
-  // When many cars go out together, the last of them writes the list.
+  // When many cars go out together, the last of them writes the list. A removal always writes it first.
   const followers = await db.$count(
     deliveries,
     and(
@@ -63,7 +63,7 @@ export async function dropFiles(
       ne(deliveries.id, delivery.id),
     ),
   );
-  if (followers === 0)
+  if (followers === 0 || stale.length > 0)
     files.push({ name: LOT_CSV, content: await lotCsv(db, settings.PUBLIC_URL, target.dealershipId) });
 
   const message = await connect(services, targets, target, LIMIT_SECONDS, async (connection) => {

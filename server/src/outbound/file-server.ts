@@ -18,9 +18,13 @@ export interface FileServer {
 export async function putWhole(server: FileServer, name: string, content: Buffer) {
   const part = `${name}.part`;
   await server.write(part, content);
-  await server.rename(part, name).catch(async () => {
-    // Windows servers and plain SFTP will not rename over a file.
-    await server.remove(name);
+  await server.rename(part, name).catch(async (error) => {
+    // Windows servers and plain SFTP will not rename over a file. It is renamed before it is removed, so that it
+    // survives on a server that refuses every rename.
+    const previous = `${name}.old.part`;
+    await server.remove(previous);
+    await server.rename(name, previous).catch(() => Promise.reject(error));
     await server.rename(part, name);
+    await server.remove(previous);
   });
 }

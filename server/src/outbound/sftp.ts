@@ -7,6 +7,16 @@ import type { FileServer } from './file-server.ts';
 
 const ignore = () => {};
 
+/** ssh2-sftp-client puts the names of its own functions before the server's message. */
+const LIBRARY_PREFIX = /^((_?[a-z]\w*|Write stream error|Re-thrown)(: |->))+/;
+
+function rethrowWithoutPrefix(error: Error): never {
+  throw new Error(error.message.replace(LIBRARY_PREFIX, ''));
+}
+
+/** SFTP does not expand `~`, but starts in the home directory. */
+const removeTilde = (path: string) => path.replace(/^~(\/|$)/, '');
+
 export async function openSftp({
   address,
   port,
@@ -18,6 +28,11 @@ export async function openSftp({
   const client = new SftpClient('sftp', { error: ignore, end: ignore, close: ignore });
   const sock = connect({ host: address, port, noDelay: true });
   signal.addEventListener('abort', () => sock.destroy());
+
+  // Some servers ask for the password only as a keyboard-interactive prompt.
+  client.on('keyboard-interactive', (_name, _instructions, _language, prompts: unknown[], respond) =>
+    respond(prompts.map(() => secret)),
+  );
 
   await new Promise((resolve, reject) => {
     sock.once('error', reject).once('data', (greeting) => {
@@ -36,12 +51,14 @@ export async function openSftp({
         sock,
         username: username ?? 'anonymous',
         password: secret,
+        tryKeyboard: true,
         hostHash: 'sha256',
         hostVerifier,
         readyTimeout: SILENCE_MS,
         keepaliveInterval: SILENCE_MS / 3,
       })
-      .then(resolve, (error: Error) => reject(new Error(error.message.replace(/^getConnection: /, ''))));
+      .catch(rethrowWithoutPrefix)
+      .then(resolve, reject);
   });
 
   let folder = '.';
@@ -50,13 +67,17 @@ export async function openSftp({
   return {
     welcome: 'Signed in',
     async enter(path) {
-      folder = posix.resolve(await client.cwd(), path);
-      if (!(await client.exists(folder))) await client.mkdir(folder, true);
+      folder = posix.resolve(await client.cwd(), removeTilde(path));
+      if (!(await client.exists(folder))) await client.mkdir(folder, true).catch(rethrowWithoutPrefix);
     },
-    write: (name, content) => client.put(content, at(name)),
+    write: (name, content) => client.put(content, at(name)).catch(rethrowWithoutPrefix),
     // posixRename is OpenSSH's own, and the only one that replaces a file in one step.
-    rename: (from, to) => client.posixRename(at(from), at(to)).catch(() => client.rename(at(from), at(to))),
-    remove: (name) => client.delete(at(name), true),
-    download: (path, into) => pipeline(client.createReadStream(path), into),
+    rename: (from, to) =>
+      client
+        .posixRename(at(from), at(to))
+        .catch(() => client.rename(at(from), at(to)))
+        .catch(rethrowWithoutPrefix),
+    remove: (name) => client.delete(at(name), true).catch(rethrowWithoutPrefix),
+    download: (path, into) => pipeline(client.createReadStream(removeTilde(path)), into),
   };
 }
