@@ -150,3 +150,23 @@ test('a chosen photo replaces one frame and no other', async () => {
   const getFrames = async () => (await dealer.api.vehicles.get(id)).frames;
   await expect.poll(getFrames, POLL_OPTIONS).toEqual(frames.with(7, replacement));
 });
+
+test('a chosen file that is not a picture leaves an unsent frame in place', async () => {
+  const { phone, stored } = await openDraft();
+  await phone.button('Shoot spin').waitFor();
+  await phone.context.setOffline(true);
+  await phone.button('Shoot spin').click();
+  await phone.walk({ to: 1 });
+  await phone.button('Close camera').click();
+
+  await phone.button('Frame 1: Waiting').click();
+  await phone.choose('Choose photo', {
+    name: 'notes.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('text'),
+  });
+  await expect.poll(phone.getAlertLog, POLL_OPTIONS).toContain('notes.jpg is damaged or is not a picture');
+
+  await phone.context.setOffline(false);
+  await expect.poll(stored, POLL_OPTIONS).toMatchObject({ photoCount: 1 });
+});

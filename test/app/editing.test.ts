@@ -270,3 +270,27 @@ test('Publish lists faults that the server found after the vehicle was last fetc
   expect(await sheet.getByRole('button', { name: /^Retake/ }).count()).toBe(3);
   expect((await stored()).live).toBe(false);
 });
+
+test('Publish shows the Outputs tab even if that tab was open earlier', async () => {
+  const { phone } = await openSample('exterior');
+  await phone.tab('Outputs').click();
+  await phone.see('Not public yet');
+  await phone.tab('Exterior').click();
+  await phone.button('Publish').click();
+  await phone.button('View tour').waitFor();
+
+  // A later poll of the vehicle could render the tab again and hide the fault.
+  await phone.context.setOffline(true);
+  await expect.poll(() => phone.button('Copy embed code').isVisible(), POLL_OPTIONS).toBe(true);
+});
+
+test('a double tap on Publish publishes once', async () => {
+  const { phone, manifest } = await openSample('outputs');
+  await phone.see('Tour zoom');
+  await phone.button('Publish').evaluate((button) => {
+    button.click();
+    button.click();
+  });
+  await phone.button('View tour').waitFor();
+  expect((await manifest()).version).toBe(1);
+});

@@ -94,7 +94,7 @@ export function Backgrounds() {
     >
       <Helper>
         {isOwner
-          ? 'Tap one to make it the default for new spins. A wide picture with an empty floor in its lower half works best.'
+          ? 'Tap one to make it the default for new spins. A wide picture with an empty floor in its lower half works best. Keep a logo away from the edges, which may be cropped.'
           : 'New spins start on the default. Only an owner can change this library.'}
       </Helper>
       <Loaded query={backgrounds} what="the backgrounds">

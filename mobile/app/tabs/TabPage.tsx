@@ -1,5 +1,5 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -8,6 +8,9 @@ import { Skeleton } from '@/components/Skeleton';
 import { UploadNotice } from '@/components/UploadNotice';
 import { useOnline } from '@/context/ServicesContext';
 import type { LotVehicle } from '@/sync/lot';
+
+/** The route key of the selected tab. `useNavigationState` is stale after a parent screen has switched tabs. */
+export const SelectedTabContext = createContext<string | undefined>(undefined);
 
 export type TabProps = { vehicle: LotVehicle };
 
@@ -22,12 +25,12 @@ export function TabPage({ vehicle, noticesLast, children }: TabPageProps) {
   const { status, spin, unsent, detailed, frames } = vehicle;
   const online = useOnline();
   const { key } = useRoute();
-  const chosen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  const isSelected = use(SelectedTabContext) === key;
   const unknown = !detailed && frames.length === 0;
   const processing = status === 'processing' && !unsent.some(({ change }) => change.type === 'saveSpin');
   const content = unknown && online ? <Skeleton /> : children;
   return (
-    <View style={chosen ? styles.shown : styles.hidden}>
+    <View style={isSelected ? styles.shown : styles.hidden}>
       <ScrollPage>
         {noticesLast && content}
         <UploadNotice vehicle={vehicle} />

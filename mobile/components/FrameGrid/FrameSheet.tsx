@@ -14,6 +14,9 @@ import { entryOfPhoto } from '@/sync/progress';
 import { countHotspots, frameName, lapOf, sourceOf } from '@/utils/frames';
 import { countOf } from '@/utils/text';
 
+/** Most browsers cannot read HEIC, which the server can. */
+const HEIC_EXTENSION = /\.hei[cf]$/i;
+
 type FrameSheetProps = {
   vehicle: LotVehicle;
   kind: FrameKind;
@@ -33,6 +36,9 @@ export function FrameSheet({ vehicle, kind, index, onRetake, onClose }: FrameShe
   const choosePhoto = useAction(async () => {
     const [photo] = await picker.choose(false);
     if (!photo) return;
+    // Checked here because the new photo displaces one that has not uploaded yet.
+    if (photo.width === 0 && !HEIC_EXTENSION.test(photo.name))
+      throw new Error(`${photo.name} is damaged or is not a picture`);
     const warning = await storageWarning(photos);
     if (warning) throw new Error(warning);
     await edits.addFrame(vehicle.id, {
@@ -49,7 +55,7 @@ export function FrameSheet({ vehicle, kind, index, onRetake, onClose }: FrameShe
       {frame?.fault && <Notice tone="warning" message={FRAME_FAULT_LABELS[frame.fault]} />}
       {problem && <Notice tone="error" title="Upload failed" message={problem.message} />}
       {hotspotCount > 0 && (
-        <Helper>A new photo may move the {countOf(hotspotCount, 'hotspot')} on this frame.</Helper>
+        <Helper>This frame has {countOf(hotspotCount, 'hotspot')}, which a new photo may move.</Helper>
       )}
       <Cells minWidth={160}>
         <Button label={frame ? 'Retake' : 'Shoot this angle'} icon="camera" onPress={onRetake} />

@@ -27,10 +27,11 @@ const STATES = {
 type CellProps = PictureSource & {
   index: number;
   state: UploadState | 'missing';
+  hasFault: boolean;
   onOpen: (index: number) => void;
 };
 
-const Cell = memo(function Cell({ index, state, onOpen, ...source }: CellProps) {
+const Cell = memo(function Cell({ index, state, hasFault, onOpen, ...source }: CellProps) {
   const { label, tone } = STATES[state];
   return (
     <Touchable aria-label={`Frame ${index + 1}: ${label}`} style={styles.cell} onPress={() => onOpen(index)}>
@@ -40,6 +41,11 @@ const Cell = memo(function Cell({ index, state, onOpen, ...source }: CellProps) 
       <AppText size="caption" weight="semibold" tone="inverse" style={styles.number}>
         {index + 1}
       </AppText>
+      {hasFault && (
+        <View style={styles.faultBadge}>
+          <Icon name="alert-triangle" size={14} tone="warning" />
+        </View>
+      )}
       <AppText size="caption" weight="medium" tone={tone} maxFontSizeMultiplier={1.2} centered>
         {label}
       </AppText>
@@ -81,6 +87,7 @@ export function FrameGrid({ vehicle, kind }: { vehicle: LotVehicle; kind: FrameK
               key={index}
               index={index}
               state={stateOf(each)}
+              hasFault={Boolean(each?.fault)}
               onOpen={setOpened}
               {...(each && getThumbnailSource(each))}
             />
@@ -111,5 +118,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.hair,
     borderRadius: 4,
     backgroundColor: colors.scrim,
+  },
+  faultBadge: {
+    position: 'absolute',
+    top: space.row,
+    right: space.row,
+    padding: 2,
+    borderRadius: 4,
+    backgroundColor: colors.warningTint,
   },
 });

@@ -10,6 +10,7 @@ import { Exterior } from '../../tabs/Exterior';
 import { Hotspots } from '../../tabs/Hotspots';
 import { Interior } from '../../tabs/Interior';
 import { Outputs } from '../../tabs/Outputs';
+import { SelectedTabContext } from '../../tabs/TabPage';
 import { type VehicleScreenProps, withVehicle } from '../withVehicle';
 import { PublishBar } from './PublishBar';
 import { usePreviewPrefetch } from './usePreviewPrefetch';
@@ -30,6 +31,9 @@ const Content = memo(function Content({ vehicle, navigation }: Omit<VehicleScree
       <Tabs.Navigator
         backBehavior="none"
         screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <SelectedTabContext value={state.routes[state.index]?.key}>{children}</SelectedTabContext>
+        )}
         tabBar={(props) => (
           <>
             <PublishBar vehicle={vehicle} />
