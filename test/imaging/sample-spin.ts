@@ -11,5 +11,14 @@ export async function loadSampleSpin() {
   const layout = JSON.parse(await readFile(join(directory, FILES.spinSize), 'utf8'));
   const { width, height, transforms } = layout;
   const storage = await openFolderStorage(directory);
-  return { layout, spin: framesIn(storage, { bundle: '.', width, height, count: transforms.length }) };
+  return {
+    layout,
+    spin: framesIn(storage, {
+      bundle: '.',
+      backgroundMode: 'white',
+      width,
+      height,
+      count: transforms.length,
+    }),
+  };
 }

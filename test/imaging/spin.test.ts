@@ -168,7 +168,7 @@ describe('the finished picture', () => {
       crop: { x: 0.1, y: 0.2, width: 0.701, height: 0.6 },
     };
     const forms = [];
-    const layout = await composeSpin(cropped, async (i, pictures) => {
+    const { layout } = await composeSpin(cropped, async (i, pictures) => {
       const headers = await Promise.all(Object.values(pictures).map((picture) => sharp(picture).metadata()));
       forms[i] = headers.map(({ format, width }) => `${format} ${width}`);
     });

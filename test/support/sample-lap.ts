@@ -42,10 +42,11 @@ export async function composedSampleSpin() {
   const frames = await analysedSampleLap();
   return prepared('spin', [...SOURCES, 'imaging/src/spin'], async (out) => {
     const lap = { frames, backgroundMode: 'white', aligned: true, crop: null, backdrop: null } as const;
-    const layout = await composeSpin(lap, async (index, pictures) => {
+    const { layout, backdrop } = await composeSpin(lap, async (index, pictures) => {
       for (const size of ['master', 'large', 'small', 'mask'] as const)
         await writeFile(join(out, FILES[size](index)), pictures[size]);
     });
+    await writeFile(join(out, FILES.backdrop), backdrop!);
     await writeFile(join(out, FILES.spinSize), JSON.stringify(layout));
   });
 }
@@ -60,6 +61,7 @@ export async function sampleMotion() {
       const { width, height } = JSON.parse(await readFile(join(spin, FILES.spinSize), 'utf8'));
       const frames = framesIn(await openFolderStorage(spin), {
         bundle: '.',
+        backgroundMode: 'white',
         width,
         height,
         count: sampleLap.length,

@@ -7,10 +7,15 @@ import type { Grid } from './grid.ts';
 type ImageReader = (index: number) => Promise<Buffer>;
 
 /** A finished spin. Its size is the master's. */
-export type SpinFrames = Size & { count: number } & Record<
-    'small' | 'mask' | 'large' | 'master',
-    ImageReader
-  >;
+export type SpinFrames = Size & {
+  count: number;
+  small: ImageReader;
+  mask: ImageReader;
+  large: ImageReader;
+  master: ImageReader;
+  /** The background without the car and its shadow. Null where the photos keep their own. */
+  backdrop(): Promise<Buffer | null>;
+};
 
 /** A frame's image and its car's mask, as stored. */
 export type EncodedFrame = { image: Buffer; mask: Buffer };

@@ -79,15 +79,18 @@ async function planJobs(lap: Lap, maxWidth = Infinity) {
       neighbours: assessments[index]!.comparison?.outlines ?? null,
     };
   };
-  return { layout, createJob };
+  return { layout, background, createJob };
 }
 
-/** Paints every frame, in no fixed order. It runs no model. Once it has settled, `onFrame` is not running. */
+/**
+ * Paints every frame, in no fixed order. It runs no model. Once it has settled, `onFrame` is not running.
+ * `backdrop` is the background without the car, which a video needs.
+ */
 export async function composeSpin(
   lap: Lap,
   onFrame: (index: number, pictures: FramePictures) => Promise<void>,
-): Promise<Layout> {
-  const { layout, createJob } = await planJobs(lap);
+): Promise<{ layout: Layout; backdrop: Buffer | null }> {
+  const { layout, background, createJob } = await planJobs(lap);
   const largest = Math.max(...lap.frames.map(({ facts }) => facts.width * facts.height));
   const waiting = [...lap.frames.keys()];
   const failures: unknown[] = [];
@@ -103,7 +106,7 @@ export async function composeSpin(
     Array.from({ length: lanes }, () => paintWaiting().catch((error) => failures.push(error))),
   );
   if (failures.length > 0) throw failures[0];
-  return layout;
+  return { layout, backdrop: await painter.encodeBackground(background) };
 }
 
 /** One frame as `composeSpin` would paint it, as a small JPEG. */

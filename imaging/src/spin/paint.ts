@@ -136,3 +136,11 @@ export const paintPreview = async (job: FrameJob) =>
   fromRgb(await paint(job, await pathsOf(job)))
     .jpeg({ quality: 85 })
     .toBuffer();
+
+/** The background alone, as a JPEG that may be stretched to any size of the picture. */
+export async function encodeBackground(background: FrameJob['background']) {
+  if (background === 'original') return null;
+  const image =
+    background === 'white' ? { data: Uint8Array.of(255, 255, 255), width: 1, height: 1 } : background;
+  return fromRgb(image).jpeg({ quality: 92 }).toBuffer();
+}

@@ -1,7 +1,13 @@
 import { clamp, type Size } from '@lotlap/domain/geometry';
 import type { Plane } from '../raster/picture.ts';
 import { CELL, type WarpMap } from './warp-map.ts';
-import { allocateYuv, getPlanes } from './yuv.ts';
+import { getPlanes } from './yuv.ts';
+
+/** With `alpha`, the car's mask at any size, only the car is painted. */
+export type WarpSource = { yuv: Uint8Array; alpha: Plane | null };
+
+/** Extends the mask by part of a pixel, so that the car keeps its own edge, which is sharper than the mask's. */
+const ALPHA_GAIN = 3;
 
 /** Bilinear, at 256ths of a pixel, giving 256 times the value. */
 function samplePixel(data: Uint8Array, width: number, lastX: number, lastY: number, x: number, y: number) {
@@ -14,14 +20,31 @@ function samplePixel(data: Uint8Array, width: number, lastX: number, lastY: numb
   return upper + (((lower - upper) * (top & 255)) >> 8);
 }
 
+/** From 0 to 1, at fractions of the picture. */
+function sampleAlpha(alpha: Plane | null, x: number, y: number) {
+  if (!alpha) return 1;
+  const { data, width, height } = alpha;
+  const [lastX, lastY] = [(width - 1) * 256 - 1, (height - 1) * 256 - 1];
+  const value = samplePixel(
+    data,
+    width,
+    lastX,
+    lastY,
+    ((x * width - 0.5) * 256) | 0,
+    ((y * height - 0.5) * 256) | 0,
+  );
+  return Math.min(1, (ALPHA_GAIN * value) / (255 * 256));
+}
+
 function paintPlane(
   { data: out, width, height }: Plane,
-  first: Uint8Array,
-  second: Uint8Array,
+  [first, second]: [Uint8Array, Uint8Array],
+  [firstAlpha, secondAlpha]: [Plane | null, Plane | null],
   warpMap: WarpMap,
 ) {
   const { cells, progress } = warpMap;
   const [lastX, lastY] = [(width - 1) * 256 - 1, (height - 1) * 256 - 1];
+  const [scaleX, scaleY] = [1 / (256 * width), 1 / (256 * height)];
   const rowLength = warpMap.width * CELL.length;
   const row = new Float32Array(rowLength);
   const cellsPerPixel = warpMap.width / width;
@@ -43,15 +66,21 @@ function paintPlane(
     // The runs at the picture's edges are half as long again.
     const stride = Math.min(cellsPerPixel, (1 - fraction) / Math.max(1, end - start - 1));
     for (let x = start, index = y * width + start; x < end; x++, index++, fraction += stride) {
-      const secondWeight = mix + mixSlope * fraction;
+      const opacity = coverage + coverageSlope * fraction;
+      const secondShare = mix + mixSlope * fraction;
       const moveX = flowX + slopeX * fraction;
       const moveY = flowY + slopeY * fraction;
       const fromX = (x << 8) - ((moveX * progress) | 0);
       const fromY = (y << 8) - ((moveY * progress) | 0);
-      const before = samplePixel(first, width, lastX, lastY, fromX, fromY);
-      const after = samplePixel(second, width, lastX, lastY, fromX + (moveX | 0), fromY + (moveY | 0));
-      const value = (before + (after - before) * secondWeight) / 256;
-      out[index]! += (value - out[index]!) * (coverage + coverageSlope * fraction) + 0.5;
+      const toX = fromX + (moveX | 0);
+      const toY = fromY + (moveY | 0);
+      const before = samplePixel(first, width, lastX, lastY, fromX, fromY) / 256;
+      const after = samplePixel(second, width, lastX, lastY, toX, toY) / 256;
+      const firstWeight =
+        (1 - secondShare) * sampleAlpha(firstAlpha, (fromX + 128) * scaleX, (fromY + 128) * scaleY);
+      const secondWeight = secondShare * sampleAlpha(secondAlpha, (toX + 128) * scaleX, (toY + 128) * scaleY);
+      const under = out[index]!;
+      out[index] = under + opacity * ((before - under) * firstWeight + (after - under) * secondWeight) + 0.5;
     }
   }
 
@@ -71,37 +100,23 @@ function paintPlane(
       const end = getRunStart(column + 1);
       const cell = column * CELL.length;
       const coverage = row[cell + CELL.coverage]! + row[cell + CELL.length + CELL.coverage]!;
-      const faded =
-        warpMap.hasBackdrop &&
-        Math.abs(row[cell + CELL.backgroundMix]! - warpMap.mix) +
-          Math.abs(row[cell + CELL.length + CELL.backgroundMix]! - warpMap.mix) <
-          1e-3;
-      if (coverage < 2 && !faded) paintRun(y, start, end, column, false);
+      if (coverage < 2 && !firstAlpha) paintRun(y, start, end, column, false);
       if (coverage > 0) paintRun(y, start, end, column, true);
       start = end;
     }
   }
 }
 
-/** All that a backdrop needs. Takes four bytes at a time, as two pairs. */
-function crossFade(picture: Uint8Array, first: Uint8Array, second: Uint8Array, mix: number) {
-  const toWords = ({ buffer, length }: Uint8Array) => new Int32Array(buffer, 0, Math.ceil(length / 4));
-  const [out, a, b] = [toWords(picture), toWords(first), toWords(second)];
-  const secondWeight = Math.round(mix * 256);
-  const blend = (p: number, q: number) =>
-    (Math.imul(p & 0xff00ff, 256 - secondWeight) + Math.imul(q & 0xff00ff, secondWeight) + 0x800080) &
-    ~0xff00ff;
-  for (let index = 0; index < out.length; index++)
-    out[index] = (blend(a[index]!, b[index]!) >>> 8) | blend(a[index]! >> 8, b[index]! >> 8);
-}
-
-/** Warps and blends two YUV pictures of `size` into a new one. */
-export function paintPicture(first: Uint8Array, second: Uint8Array, size: Size, warpMap: WarpMap) {
-  const picture = allocateYuv(size);
-  if (warpMap.hasBackdrop) crossFade(picture, first, second, warpMap.mix);
-  const [before, after] = [getPlanes(first, size), getPlanes(second, size)];
+/** Warps and blends two frames of `size` over `picture`, which is YUV. */
+export function paintFrames(
+  picture: Uint8Array,
+  frames: [WarpSource, WarpSource],
+  size: Size,
+  warpMap: WarpMap,
+) {
+  const [first, second] = frames;
+  const [before, after] = [getPlanes(first.yuv, size), getPlanes(second.yuv, size)];
   getPlanes(picture, size).forEach((plane, index) =>
-    paintPlane(plane, before[index]!.data, after[index]!.data, warpMap),
+    paintPlane(plane, [before[index]!.data, after[index]!.data], [first.alpha, second.alpha], warpMap),
   );
-  return picture;
 }

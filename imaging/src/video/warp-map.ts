@@ -3,16 +3,12 @@ import { sampleFlowAtTime } from './flow/field.ts';
 import {
   getCellCentre,
   type Grid,
-  halveGrid,
-  makeGrid,
-  sampleCell,
   sampleFraction,
   WHOLE_IMAGE,
   type Window,
   toWindow,
 } from '../motion/grid.ts';
 import { getMaskBounds } from '../motion/outline.ts';
-import { blurred } from '../raster/picture.ts';
 import type { LayeredFlow } from './flow/index.ts';
 
 /** For each cell of an in-between: both layers' flow, the car's coverage, and the second frame's weight in each. */
@@ -22,7 +18,6 @@ export type WarpMap = Size & {
   progress: number;
   /** The second frame's weight wherever both frames are equally good. */
   mix: number;
-  hasBackdrop: boolean;
 };
 
 export const CELL = {
@@ -47,21 +42,6 @@ const sampleCoverage = (mask: Grid, x: number, y: number) => Math.min(1, 8 * sam
 
 /** Fades to nothing just past the picture's edge. */
 const getBorderWeight = (x: number, y: number) => clamp(1 + 100 * Math.min(x, y, 1 - x, 1 - y), 1e-3, 1);
-
-/** How far below the car its shadow lies, in picture heights, and how far it spreads, in cells of a coarse mask. */
-const SHADOW_DROP = 0.12;
-const SHADOW_SPREAD = { across: 3, down: 1 };
-
-/** The floor round the car in either frame. On a backdrop it moves with the car, which carries the shadow along. */
-function getFloorMask(masks: [Grid, Grid]): Grid {
-  const [first, second] = masks.map((mask) => halveGrid(halveGrid(mask))) as [Grid, Grid];
-  const drop = SHADOW_DROP * first.height;
-  const under = makeGrid(
-    first,
-    (x, y) => 4 * Math.max(sampleCell(first, x, y - drop), sampleCell(second, x, y - drop)),
-  );
-  return blurred(under, SHADOW_SPREAD.across, SHADOW_SPREAD.down);
-}
 
 /** Weights each frame by how wide the cell is in it. A panel that one frame sees edge-on comes from the other. */
 function setCarMix({ width, cells, window, progress, mix }: WarpMap) {
@@ -89,8 +69,7 @@ export function buildWarpMap(
   const [back, ahead, time] = [2 * progress, 2 * (1 - progress), 2 * progress - 1];
   // Favouring the nearer frame keeps a ghost faint where the flow is wrong.
   const mix = progress * progress * (3 - 2 * progress);
-  const floor = background ? null : getFloorMask([first, second]);
-  const window = toWindow(floor ? getMaskBounds([first, second, floor]) : WHOLE_IMAGE, car.x);
+  const window = toWindow(background ? WHOLE_IMAGE : getMaskBounds([first, second]), car.x);
   for (let row = window.top; row < window.bottom; row++) {
     for (let column = window.left; column < window.right; column++) {
       const index = (row * width + column) * CELL.length;
@@ -122,11 +101,10 @@ export function buildWarpMap(
         sampleCoverage(first, x - back * carFlow.x, y - back * carFlow.y),
         sampleCoverage(second, x + ahead * carFlow.x, y + ahead * carFlow.y),
         Math.min(1, 4 * occludedBefore, 4 * occludedAfter),
-        floor ? clamp(2 * sampleFraction(floor, x, y) - 1, 0, 1) : 0,
       );
     }
   }
-  const warpMap = { width, height, cells, window, progress, mix, hasBackdrop: !background };
+  const warpMap = { width, height, cells, window, progress, mix };
   setCarMix(warpMap);
   return warpMap;
 }

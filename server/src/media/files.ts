@@ -7,6 +7,7 @@ export const FILES = {
   picture: 'picture.jpg',
   smallPicture: 'picture-small.jpg',
   motion: 'motion',
+  backdrop: 'backdrop.jpg',
   spinSize: 'size.json',
   master: (index: number) => `master-${index}.jpg`,
   large: (index: number) => `large-${index}.jpg`,

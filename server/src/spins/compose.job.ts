@@ -31,7 +31,7 @@ export const composeSpinJob: Job<'compose_spin'> = {
 
     await withVehicleBundle(services, vehicle, async (bundle) => {
       let composed = 0;
-      const { width, height, transforms } = await composeSpin(lap, async (index, pictures) => {
+      const { layout, backdrop } = await composeSpin(lap, async (index, pictures) => {
         signal.throwIfAborted();
         const sizes = ['master', 'large', 'small', 'mask'] as const;
         await Promise.all(sizes.map((size) => bundle.put(FILES[size](index), pictures[size])));
@@ -39,11 +39,12 @@ export const composeSpinJob: Job<'compose_spin'> = {
           db.update(spins).set({ composed: ++composed }).where(atRevision(order)).returning({ id: spins.id }),
         );
       });
+      if (backdrop) await bundle.put(FILES.backdrop, backdrop);
+      const { width, height } = layout;
       await bundle.put(FILES.spinSize, Buffer.from(JSON.stringify({ width, height })));
 
       await withVehicle(db, vehicle, async (tx, locked) => {
         await requireCurrent(findUnfinished(tx, order));
-        const layout = { width, height, transforms };
         await tx
           .update(spins)
           .set({ picturesBundle: bundle.id, layout, motionBundle: null, composed })

@@ -22,10 +22,7 @@ export function requireFinished(vehicle: VehicleRow, spin?: SpinRow) {
   return { set: setOf(spin)!, transforms: spin!.layout!.transforms, resolution: spin!.maxResolution };
 }
 
-export function framesIn(
-  storage: Storage,
-  { bundle, ...shape }: Omit<SpinSet, 'backgroundMode'>,
-): SpinFrames {
+export function framesIn(storage: Storage, { bundle, backgroundMode, ...shape }: SpinSet): SpinFrames {
   const reader = (name: (index: number) => string) => (index: number) =>
     storage.read(keyOf(bundle, name(index)));
   return {
@@ -34,5 +31,7 @@ export function framesIn(
     mask: reader(FILES.mask),
     large: reader(FILES.large),
     master: reader(FILES.master),
+    backdrop: async () =>
+      backgroundMode === 'original' ? null : storage.read(keyOf(bundle, FILES.backdrop)),
   };
 }

@@ -24,17 +24,6 @@ export type LayeredFlow = { car: Flow; background: Flow | null; masks: [Grid, Gr
 const GLOBAL_SEARCH = { range: { x: 7, y: 2 }, shiftPenalty: 2 };
 const WEAK_PRIOR = { range: { x: 4, y: 1 }, shiftPenalty: 2, priorWeight: 0 };
 const STRONG_PRIOR = { range: { x: 6, y: 0 }, shiftPenalty: 24, priorWeight: 0.01 };
-const MAX_STATIC_DIFFERENCE = 0.015;
-
-/** A backdrop is the same in both frames, except for the car's shadow, which may take a third of it. */
-function hasStaticBackdrop([first, second]: FramePair) {
-  let balance = 0;
-  for (let index = 0; index < first.luma.data.length; index++) {
-    if (first.mask.data[index]! + second.mask.data[index]! > 0) continue;
-    balance += Math.abs(first.luma.data[index]! - second.luma.data[index]!) < MAX_STATIC_DIFFERENCE ? 1 : -2;
-  }
-  return balance >= 0;
-}
 
 /** Corrects a prediction that may be wrong as a whole. */
 function correctRoughPrediction(pairs: FeaturePair[], predicted: Flow, region: Rect) {
@@ -51,7 +40,11 @@ function correctRoughPrediction(pairs: FeaturePair[], predicted: Flow, region: R
  * Predicts the flow between two neighbouring frames from their poses, and corrects it by their images.
  * `isVerified` says whether feature tracks confirmed those poses.
  */
-export function estimateFlow(frames: FramePair, surface: Volume, isVerified: boolean): LayeredFlow {
+export function estimateFlow(
+  frames: FramePair,
+  surface: Volume,
+  { isVerified, hasBackdrop }: { isVerified: boolean; hasBackdrop: boolean },
+): LayeredFlow {
   const poses: [Pose, Pose] = [frames[0].pose, frames[1].pose];
   const masks: [Grid, Grid] = [frames[0].mask, frames[1].mask];
   const bounds = getMaskBounds(masks);
@@ -63,7 +56,7 @@ export function estimateFlow(frames: FramePair, surface: Volume, isVerified: boo
   const car = isVerified
     ? correctLocally([halves, frames].map(extractCarFeatures), predicted, bounds, STRONG_PRIOR)
     : correctRoughPrediction([quarters, halves, frames].map(extractCarFeatures), predicted, bounds);
-  const background = hasStaticBackdrop(frames)
+  const background = hasBackdrop
     ? null
     : correctRoughPrediction(
         [eighths, quarters, halves].map(extractBackgroundFeatures),
