@@ -56,6 +56,38 @@ describe('an in-between', () => {
   });
 });
 
+test('in-betweens leave the stripes of a backdrop where they are', async () => {
+  const isLightColumn = (x) => x % 16 < 8;
+  const stripes = Buffer.from(times(width * height, (index) => (isLightColumn(index % width) ? 255 : 0)));
+  const backdrop = await sharp(stripes, { raw: { width, height, channels: 1 } })
+    .png()
+    .toBuffer();
+  const large = async (index) => {
+    const alpha = await sharp(await spin.mask(index))
+      .toColourspace('b-w')
+      .toBuffer();
+    const car = await sharp(await spin.small(index))
+      .joinChannel(alpha)
+      .png()
+      .toBuffer();
+    return sharp(backdrop)
+      .composite([{ input: car }])
+      .jpeg({ quality: 100 })
+      .toBuffer();
+  };
+  const stripedSpin = { ...smallSpin, large, backdrop: async () => backdrop };
+  const pictures = [];
+  for await (const picture of renderTurn(stripedSpin, motion, { width, height }, [2])) pictures.push(picture);
+
+  const mask = await sharp(await spin.mask(0))
+    .toColourspace('b-w')
+    .raw()
+    .toBuffer();
+  const rowBelowCar = Math.floor(mask.findLastIndex(Boolean) / width) + 10;
+  const luma = pictures[1].subarray(rowBelowCar * width, (rowBelowCar + 1) * width);
+  expect([...luma].map((value) => value > 30)).toEqual(times(width, isLightColumn));
+});
+
 test('a GIF of 72 frames with a busy background has 36, lasts 6 s and stays under 5 MB', async () => {
   const gif = await makeGif({ ...spin, count: 72, large: (index) => readFile(sampleLap[index >> 1].path) });
   const { width, pages, delay, loop } = await sharp(gif).metadata();

@@ -9,6 +9,7 @@ import type { Lap } from './lap.ts';
 import { computeLayout, cropLayout, type Layout } from './layout.ts';
 import type { FrameJob } from './paint.ts';
 import { assessOutlines, getUsableOutlines, interpolateLostOutlines } from './trust.ts';
+import { getVotedLap } from './voted-lap.ts';
 
 export type { Lap, LapFrame } from './lap.ts';
 export { reviewLap } from './review.ts';
@@ -32,7 +33,8 @@ const painter = threaded<typeof import('./paint.ts')>(new URL('./paint.ts', impo
 const scenery = threaded<typeof import('./backdrop.ts')>(new URL('./backdrop.ts', import.meta.url));
 
 /** The finished layout, and a function that prepares the background for a picture size. */
-async function planScene(lap: Lap) {
+async function planScene(storedLap: Lap) {
+  const lap = await getVotedLap(storedLap);
   const { backgroundMode, crop, frames, aligned } = lap;
   const layout = computeLayout(lap);
   if (backgroundMode !== 'custom') {

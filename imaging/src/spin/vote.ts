@@ -1,7 +1,8 @@
 import { invert, type Size } from '@lotlap/domain/geometry';
 import { fuseProbabilities, type ProbabilityMaps } from '../cutout/fusion.ts';
 import { regionToPhoto, traceOutline } from '../cutout/outline.ts';
-import type { Cutout } from '../cutout/stored.ts';
+import { extractSilhouette } from '../cutout/silhouette.ts';
+import { type Cutout, unpackCutout } from '../cutout/stored.ts';
 import type { Photo } from '../intake/photo.ts';
 import { chain, mapPoints } from '../raster/affine.ts';
 import { areaOf, fillPaths, type Path, tracePaths } from '../raster/paths.ts';
@@ -38,10 +39,10 @@ function countVotes(outline: Path, neighbours: Path[], { finder, cutter }: Proba
 }
 
 /**
- * The cut-out's paths after `neighbours` have voted on each large component that the models are uncertain of.
- * A part that both models are certain of is never removed or added. All paths are in fractions of the photo.
+ * The car's probability after `neighbours` have voted on each large component that the models are uncertain of, or
+ * null if the vote changes nothing. A part that both models are certain of is never removed or added.
  */
-export async function applyNeighbourVote(photo: Photo, cutout: Cutout, neighbours: Path[]) {
+function voteOnComponents(photo: Size, cutout: Cutout, neighbours: Path[]) {
   const { paths, region, finder, cutter } = cutout;
   const toGrid = invert(regionToPhoto(cutter, region, photo));
   const outline = mapPoints(toGrid, paths[0]!);
@@ -56,7 +57,7 @@ export async function applyNeighbourVote(photo: Photo, cutout: Cutout, neighbour
   const excluded = findLargeComponents(
     maskWhere(cutter, (i) => coverage[i]! <= 127 && Math.max(finder.data[i]!, cutter.data[i]!) > 60),
   );
-  if (included.length + excluded.length === 0) return paths;
+  if (included.length + excluded.length === 0) return null;
 
   const votes = countVotes(
     outline,
@@ -65,11 +66,31 @@ export async function applyNeighbourVote(photo: Photo, cutout: Cutout, neighbour
   );
   const toRemove = included.filter((pixels) => meanOver(votes, pixels) <= 0.3 * 255);
   const toAdd = excluded.filter((pixels) => meanOver(votes, pixels) >= 0.7 * 255);
-  if (toRemove.length + toAdd.length === 0) return paths;
+  if (toRemove.length + toAdd.length === 0) return null;
 
   const probability = fuseProbabilities(cutout);
   for (const pixels of toRemove) fillPixels(probability.data, pixels, 0);
   for (const pixels of toAdd) fillPixels(probability.data, pixels, 255);
-  const revised = await traceOutline(probability, photo, region);
-  return areaOf(revised[0] ?? []) > MIN_KEPT_AREA * areaOf(paths[0]!) ? revised : paths;
+  return probability;
+}
+
+const keepsMostOfCar = (revised: Path, { paths }: Cutout) =>
+  areaOf(revised) > MIN_KEPT_AREA * areaOf(paths[0]!);
+
+/** The cut-out's paths after the vote. All paths are in fractions of the photo. */
+export async function applyNeighbourVote(photo: Photo, cutout: Cutout, neighbours: Path[]) {
+  const probability = voteOnComponents(photo, cutout, neighbours);
+  if (!probability) return cutout.paths;
+  const revised = await traceOutline(probability, photo, cutout.region);
+  return keepsMostOfCar(revised[0] ?? [], cutout) ? revised : cutout.paths;
+}
+
+/** The outline that `applyNeighbourVote` will give, roughly and without decoding the photo. Null if unchanged. */
+export function estimateVotedOutline(photo: Size, packedCutout: Buffer, neighbours: Path[]) {
+  const cutout = unpackCutout(packedCutout);
+  const probability = voteOnComponents(photo, cutout, neighbours);
+  if (!probability) return null;
+  const [path = []] = tracePaths(extractSilhouette(probability), 127.5);
+  const revised = mapPoints(regionToPhoto(probability, cutout.region, photo), path);
+  return keepsMostOfCar(revised, cutout) ? revised : null;
 }
