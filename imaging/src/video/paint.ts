@@ -21,18 +21,10 @@ function samplePixel(data: Uint8Array, width: number, lastX: number, lastY: numb
 }
 
 /** From 0 to 1, at fractions of the picture. */
-function sampleAlpha(alpha: Plane | null, x: number, y: number) {
-  if (!alpha) return 1;
-  const { data, width, height } = alpha;
-  const [lastX, lastY] = [(width - 1) * 256 - 1, (height - 1) * 256 - 1];
-  const value = samplePixel(
-    data,
-    width,
-    lastX,
-    lastY,
-    ((x * width - 0.5) * 256) | 0,
-    ((y * height - 0.5) * 256) | 0,
-  );
+function sampleAlpha({ data, width, height }: Plane, x: number, y: number) {
+  const maskX = ((x * width - 0.5) * 256) | 0;
+  const maskY = ((y * height - 0.5) * 256) | 0;
+  const value = samplePixel(data, width, (width - 1) * 256 - 1, (height - 1) * 256 - 1, maskX, maskY);
   return Math.min(1, (ALPHA_GAIN * value) / (255 * 256));
 }
 
@@ -62,6 +54,7 @@ function paintPlane(
     const mixSlope = row[mixIndex + CELL.length]! - mix;
     const coverage = isCar ? row[cell + CELL.coverage]! : 1;
     const coverageSlope = isCar ? row[cell + CELL.length + CELL.coverage]! - coverage : 0;
+    const isOnEdge = row[cell + CELL.interior]! + row[cell + CELL.length + CELL.interior]! < 1.999;
     let fraction = Math.max(0, (start + 0.5) * cellsPerPixel - 0.5 - column);
     // The runs at the picture's edges are half as long again.
     const stride = Math.min(cellsPerPixel, (1 - fraction) / Math.max(1, end - start - 1));
@@ -76,9 +69,12 @@ function paintPlane(
       const toY = fromY + (moveY | 0);
       const before = samplePixel(first, width, lastX, lastY, fromX, fromY) / 256;
       const after = samplePixel(second, width, lastX, lastY, toX, toY) / 256;
-      const firstWeight =
-        (1 - secondShare) * sampleAlpha(firstAlpha, (fromX + 128) * scaleX, (fromY + 128) * scaleY);
-      const secondWeight = secondShare * sampleAlpha(secondAlpha, (toX + 128) * scaleX, (toY + 128) * scaleY);
+      let firstWeight = 1 - secondShare;
+      let secondWeight = secondShare;
+      if (isOnEdge && firstAlpha && secondAlpha) {
+        firstWeight *= sampleAlpha(firstAlpha, (fromX + 128) * scaleX, (fromY + 128) * scaleY);
+        secondWeight *= sampleAlpha(secondAlpha, (toX + 128) * scaleX, (toY + 128) * scaleY);
+      }
       const under = out[index]!;
       out[index] = under + opacity * ((before - under) * firstWeight + (after - under) * secondWeight) + 0.5;
     }

@@ -28,7 +28,9 @@ export const CELL = {
   coverage: 4,
   carMix: 5,
   backgroundMix: 6,
-  length: 7,
+  /** 1 where both frames show only the car. */
+  interior: 7,
+  length: 8,
 } as const;
 
 /** The flow's stretch is measured over this many cells each way. */
@@ -38,7 +40,8 @@ const MIN_STRETCH = 0.05;
 const NO_FLOW = { x: 0, y: 0 };
 
 /** Any part of a cell counts as all of it, so that the car's edge is never left to the background. */
-const sampleCoverage = (mask: Grid, x: number, y: number) => Math.min(1, 8 * sampleFraction(mask, x, y));
+const toCoverage = (maskValue: number) => Math.min(1, 8 * maskValue);
+const sampleCoverage = (mask: Grid, x: number, y: number) => toCoverage(sampleFraction(mask, x, y));
 
 /** Fades to nothing just past the picture's edge. */
 const getBorderWeight = (x: number, y: number) => clamp(1 + 100 * Math.min(x, y, 1 - x, 1 - y), 1e-3, 1);
@@ -96,10 +99,12 @@ export function buildWarpMap(
       cells[index + CELL.backgroundX] = backgroundFlow.x;
       cells[index + CELL.backgroundY] = backgroundFlow.y;
       cells[index + CELL.backgroundMix] = after / (before + after);
+      const maskBefore = sampleFraction(first, x - back * carFlow.x, y - back * carFlow.y);
+      const maskAfter = sampleFraction(second, x + ahead * carFlow.x, y + ahead * carFlow.y);
+      cells[index + CELL.interior] = Math.min(maskBefore, maskAfter);
       // Background that neither frame saw is borrowed from beside the car, by moving with it.
       cells[index + CELL.coverage] = Math.max(
-        sampleCoverage(first, x - back * carFlow.x, y - back * carFlow.y),
-        sampleCoverage(second, x + ahead * carFlow.x, y + ahead * carFlow.y),
+        toCoverage(Math.max(maskBefore, maskAfter)),
         Math.min(1, 4 * occludedBefore, 4 * occludedAfter),
       );
     }
