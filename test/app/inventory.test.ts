@@ -130,16 +130,17 @@ test('an owner sets the defaults and the background library', async () => {
 
 test('removing a photographer signs their phone out, and the last owner cannot go', async () => {
   const { dealer, phone: owner } = await signedIn(async () => 'settings/staff');
-  await owner.fill({ 'E-mail address': 'lot@dealer.test' });
+  const email = `lot-${dealer.email}`;
+  await owner.fill({ 'E-mail address': email });
   await owner.button('Add to staff').click();
-  await owner.see('lot@dealer.test');
+  await owner.see(email);
   const photographer = await suite.phone();
-  await photographer.signIn('lot@dealer.test');
+  await photographer.signIn(email);
   await photographer.see(/No vehicles yet/);
 
-  await owner.button('Remove lot@dealer.test').click();
+  await owner.button(`Remove ${email}`).click();
   await owner.confirm('Remove');
-  await owner.text('lot@dealer.test').waitFor({ state: 'detached' });
+  await owner.text(email).waitFor({ state: 'detached' });
   await photographer.page.reload();
   await photographer.see(/Your session has ended/);
 
