@@ -54,20 +54,18 @@ export function readCar(
     return `${FEED_FIELD_LABELS[garbled]} has unreadable letters${quote(garbled)}. Save the file as CSV UTF-8`;
   if (/^\d([.,]\d+)?E\+\d+$/i.test(cells.stockNo))
     return `A spreadsheet has rounded the stock number${quote('stockNo')}`;
-  const dateField = FEED_FIELDS.find((field) => SPREADSHEET_DATE.test(cells[field]));
+  const dateField = (['stockNo', 'model'] as const).find((field) => SPREADSHEET_DATE.test(cells[field]));
   if (dateField)
     return `A spreadsheet has turned ${FEED_FIELD_LABELS[dateField]} into a date${quote(dateField)}`;
 
   const mileage = NO_MILEAGE.test(cells.mileage)
     ? ''
     : withoutDecimals(cells.mileage.replace(/ ?(mi|miles?|kms?|kilomet(er|re)s?)\.?$/i, ''));
-  const namedUnit =
-    unitIn(cells.mileageUnit) ??
-    ({ k: 'km', m: 'mi' } as const)[cells.mileageUnit.toLowerCase() as 'k' | 'm'];
-  // An "Odometer Type" column holds the unit in some feeds, and a title's "Actual" or "Exempt" in others.
-  const isUnitColumn = !/type$/i.test(columns.mileageUnit ?? '');
-  if (mileage && cells.mileageUnit && !namedUnit && isUnitColumn)
-    return `The mileage unit must be mi or km${quote('mileageUnit')}`;
+  // An "Odometer Type" column holds the unit in some feeds, and a title's "Actual Miles" or "Exempt" in others.
+  const isTitleRemark = /type$/i.test(columns.mileageUnit ?? '') && !/^(k|mi|m$)/i.test(cells.mileageUnit);
+  const unitCell = isTitleRemark ? '' : cells.mileageUnit;
+  const namedUnit = unitIn(unitCell) ?? ({ k: 'km', m: 'mi' } as const)[unitCell.toLowerCase() as 'k' | 'm'];
+  if (mileage && unitCell && !namedUnit) return `The mileage unit must be mi or km${quote('mileageUnit')}`;
 
   const vin = tidyVin(cells.vin);
   const hasStockNo = Boolean(cells.stockNo) && tidyVin(cells.stockNo) !== vin;

@@ -6,7 +6,7 @@ import { type ColumnMatch, FEED_FIELDS, type FeedField } from '@lotlap/domain';
  * letters and digits alone. Where a file has several, the earlier name wins.
  */
 const NAMES: Record<FeedField, string[]> = {
-  vin: ['vin', 'vinnumber', 'vinno', 'vehicleidentificationnumber', 'serialno', 'serialnumber'],
+  vin: ['vin', 'vinnumber', 'vinno', 'vehicleidentificationnumber'],
   stockNo: ['stock', 'stocknumber', 'stockno', 'stocknum', 'stockid', 'stk', 'stkno', 'id'],
   year: ['year', 'modelyear', 'yr'],
   // Beside MakeName and ModelName, Make and Model hold codes such as HOND.
@@ -37,16 +37,13 @@ const NAMES: Record<FeedField, string[]> = {
     'km',
     'kms',
   ],
-  mileageUnit: [
-    'mileageunit',
-    'mileageunits',
-    'odometerunit',
-    'odometerunits',
-    'mileageuom',
-    'odometeruom',
-    'mileagetype',
-    'odometertype',
-  ],
+  mileageUnit: ['mileageunit', 'mileageunits', 'odometerunit', 'odometerunits', 'mileageuom', 'odometeruom'],
+};
+
+/** Names that often mean something else, and so count only in a file that has none of the above. */
+const AMBIGUOUS_NAMES: Partial<typeof NAMES> = {
+  vin: ['serialno', 'serialnumber'],
+  mileageUnit: ['mileagetype', 'odometertype'],
 };
 
 const UNIT_SUFFIX = /(?<=mileage|odometer)(in)?(mi|miles|kms?|kilomet(er|re)s)$/;
@@ -57,13 +54,13 @@ const withoutPath = (header: string) => plain(header.split('/').at(-1)!);
 const withoutAffixes = (header: string) =>
   withoutPath(header).replace(VEHICLE_PREFIX, '').replace(UNIT_SUFFIX, '');
 
-function recognise(field: FeedField, allHeaders: string[]) {
+function findColumn(names: string[], allHeaders: string[]) {
   // Without their paths, interior/color and interior/trim would pass for the car's own.
   const headers = allHeaders.filter((header) => !/interior\//i.test(header));
   for (const spell of [plain, withoutPath, withoutAffixes]) {
     const spelled = headers.map(spell);
     // A bare "id" is the car's only at the top level: "dealer/id" is not.
-    const name = NAMES[field].find((name) => spelled.includes(name) && (name !== 'id' || spell === plain));
+    const name = names.find((name) => spelled.includes(name) && (name !== 'id' || spell === plain));
     if (name) return headers[spelled.indexOf(name)]!;
   }
   return null;
@@ -81,7 +78,7 @@ export function matchColumns(headers: string[], ...corrections: (ColumnMatch | u
         (headers.find((each) => each === chosen) ?? headers.find((each) => plain(each) === plain(chosen)));
       if (header || chosen === null) return header ?? null;
     }
-    return recognise(field, headers);
+    return findColumn(NAMES[field], headers) ?? findColumn(AMBIGUOUS_NAMES[field] ?? [], headers);
   }
   return Object.fromEntries(FEED_FIELDS.map((field) => [field, columnOf(field)])) as Required<ColumnMatch>;
 }

@@ -42,26 +42,28 @@ function findHeader(start: string) {
  * In a file that quotes nothing, a cell that starts with a quotation mark joins every row up to the next mark into
  * one record. Returns those rows, or else the record itself.
  */
-function splitJoinedRows(record: string[], delimiter: string, columnCount: number) {
-  if (!record.some((cell) => LINE_BREAK.test(cell))) return [record];
+function splitJoinedRows(record: string[], delimiter: string, columnCount: number): Omit<Row, 'row'>[] {
+  const mayHideVin = (cell: string) => LINE_BREAK.test(cell) && /\b\w{16}\d\b/.test(cell);
+  if (!record.some(mayHideVin)) return [{ cells: record }];
+
   const lines = record.join(delimiter).split(LINE_BREAK);
   const rows = lines.map((line) => line.split(delimiter));
-  const vins = rows
-    .filter((cells) => cells.length >= columnCount)
-    .flatMap((cells) => cells.find(isVin) ?? []);
-  return new Set(vins).size > 1 ? rows : [record];
+  const vinIndex = record.findIndex(isVin);
+  const isCar = (cells: string[]) => cells.length >= columnCount && isVin(cells[vinIndex] ?? '');
+  if (!rows.slice(1).some(isCar)) return [{ cells: record }];
+  return rows.map((cells) =>
+    cells.length < columnCount ? { cells, flaw: 'A quotation mark is not closed' } : { cells },
+  );
 }
 
 export function openCsv(path: string, start: string, endsWithLineBreak: boolean): Table {
   const header = findHeader(start);
-  if (!header) throw new Refusal('unreadable', 'The file has no header row');
+  if (!header || header.cells.some(isVin))
+    throw new Refusal('unreadable', 'The file has no header row. Its first row must name the columns');
   const width = header.cells.findLastIndex((cell) => cell.trim()) + 1;
   if (width > MAX_COLUMNS) throw new Refusal('too_large', `The file has more than ${MAX_COLUMNS} columns`);
 
-  const { delimiter } = header;
-  const hasHeader = !header.cells.some(isVin);
-  const headers = hasHeader ? header.cells : header.cells.map((_, index) => `Column ${index + 1}`);
-  const firstDataRow = hasHeader ? header.row + 1 : header.row;
+  const { delimiter, row: headerRow, cells: headers } = header;
 
   async function* rows(): AsyncIterable<Row> {
     const parser = parse({ ...optionsFor(delimiter), max_record_size: MAX_ROW_CHARACTERS });
@@ -72,14 +74,14 @@ export function openCsv(path: string, start: string, endsWithLineBreak: boolean)
     let held: Row | undefined;
     let row = 0;
     for await (const record of pipeline(readText(path), parser, () => {})) {
-      for (const cells of splitJoinedRows(record, delimiter, width)) {
-        if (++row < firstDataRow || countValues(cells) === 0) continue;
+      for (const { cells, flaw } of splitJoinedRows(record, delimiter, width)) {
+        if (++row <= headerRow || countValues(cells) === 0) continue;
         if (held) yield held;
         const shifted = countValues(cells.slice(headers.length)) > 0;
         held = {
           row,
           cells,
-          flaw: shifted ? `It has ${cells.length} cells, and the header has ${width}` : undefined,
+          flaw: shifted ? `It has ${cells.length} cells, and the header has ${width}` : flaw,
         };
       }
     }
