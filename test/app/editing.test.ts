@@ -281,12 +281,14 @@ test('Publish shows the Outputs tab even if that tab was open earlier', async ()
 });
 
 test('a double tap on Publish publishes once', async () => {
-  const { phone, manifest } = await openSample('outputs');
-  await phone.see('Tour zoom');
+  const { phone } = await openSample('outputs');
+  const requestUrls = [];
+  phone.page.on('request', (request) => requestUrls.push(request.url()));
+  await phone.button('Publish').click({ trial: true });
   await phone.button('Publish').evaluate((button) => {
     button.click();
     button.click();
   });
   await phone.button('View tour').waitFor();
-  expect((await manifest()).version).toBe(1);
+  expect(requestUrls.filter((url) => url.endsWith('/publish'))).toHaveLength(1);
 });

@@ -36,8 +36,7 @@ function explain({ code, message }: NodeJS.ErrnoException, { host, port }: Remot
     return `The certificate of ${host} is not trusted: ${message.split(';')[0]}`;
   if (/wrong version number|packet length too long/.test(message))
     return `${host} does not use encryption on port ${port}`;
-  if (message.includes('authentication methods failed'))
-    return `${host} did not accept the user name and password`;
+  if (message.includes('authentication methods failed')) return `${host} did not accept this login`;
   return /^Timeout|Timed out/.test(message) ? `${host} stopped answering` : message;
 }
 

@@ -24,7 +24,12 @@ export async function putWhole(server: FileServer, name: string, content: Buffer
     const previous = `${name}.old.part`;
     await server.remove(previous);
     await server.rename(name, previous).catch(() => Promise.reject(error));
-    await server.rename(part, name);
+    try {
+      await server.rename(part, name);
+    } catch (secondError) {
+      await server.rename(previous, name);
+      throw secondError;
+    }
     await server.remove(previous);
   });
 }

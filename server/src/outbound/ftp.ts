@@ -4,6 +4,7 @@ import { type Connection, SILENCE_MS } from './connection.ts';
 import type { FileServer } from './file-server.ts';
 
 const IMPLICIT_TLS_PORT = 990;
+const FILE_STATUS = 213;
 
 /** Servers behind NAT announce an address that cannot be reached, and a hostile one could name any other. */
 function keepDataOn(address: string, { ftp }: Client) {
@@ -58,12 +59,19 @@ export async function openFtp({
     : login);
   await client.useDefaultSettings();
 
+  /** A server answers 550 both for a missing file and for one that it will not delete. */
+  async function removeFile(name: string) {
+    const { code, message } = await client.remove(name, true);
+    const isStillThere = code >= 400 && (await client.sendIgnoringError(`SIZE ${name}`)).code === FILE_STATUS;
+    if (isStillThere) throw new Error(`${message} — ${name} could not be deleted`);
+  }
+
   return {
     welcome: message,
     enter: async (folder) => void (folder && (await client.cd(folder).catch(() => client.ensureDir(folder)))),
     write: (name, content) => client.uploadFrom(Readable.from(content), name),
-    rename: (from, to) => client.rename(from, to),
-    remove: (name) => client.remove(name, true),
+    rename: (from, to) => client.rename(from, to).catch(withAdvice(`${from} could not be renamed`)),
+    remove: removeFile,
     download: (path, into) => client.downloadTo(into, path),
   };
 }

@@ -17,6 +17,17 @@ function rethrowWithoutPrefix(error: Error): never {
 /** SFTP does not expand `~`, but starts in the home directory. */
 const removeTilde = (path: string) => path.replace(/^~(\/|$)/, '');
 
+/** Sends the password once, by a method that the server offers. Trying both would reach a lockout twice as soon. */
+function createAuthHandler() {
+  let hasSentPassword = false;
+  return (offeredMethods: string[] | null) => {
+    if (offeredMethods === null) return 'none';
+    if (hasSentPassword) return false;
+    hasSentPassword = true;
+    return offeredMethods.includes('password') ? 'password' : 'keyboard-interactive';
+  };
+}
+
 export async function openSftp({
   address,
   port,
@@ -52,6 +63,7 @@ export async function openSftp({
         username: username ?? 'anonymous',
         password: secret,
         tryKeyboard: true,
+        authHandler: createAuthHandler(),
         hostHash: 'sha256',
         hostVerifier,
         readyTimeout: SILENCE_MS,
