@@ -137,6 +137,15 @@ test("a connection test reports the target's response", async () => {
   expect(await api.targets.test(target.id)).toEqual({ ok: true, message: '200 OK: Thanks' });
 });
 
+test("changing a target's address clears its last result", async () => {
+  const { target } = await addReceiver();
+  await api.targets.test(target.id);
+  expect(await api.targets.update(target.id, { path: '/other' })).toMatchObject({
+    lastOk: null,
+    lastResult: null,
+  });
+});
+
 test('a connection test times out on a target that never answers', async () => {
   const { target } = await addReceiver(() => {});
   // `call` has no timeout. That of `api` is only 2 s longer than the server's.

@@ -73,7 +73,20 @@ export const updateTarget = ({ db, keyring }: Needs<'db' | 'keyring'>, ref: Ref,
   db.transaction(async (tx) => {
     const current = await one(tx.select().from(targets).where(mine(ref)).for('no key update'), 'Target');
     const next = { ...remoteOf(keyring, current.kind, current, changes), photoName: changes.photoName };
-    return present(await one(tx.update(targets).set(next).where(mine(ref)).returning(), 'Target'));
+    const changesConnection = Object.keys(changes).some(
+      (field) => field !== 'enabled' && field !== 'photoName',
+    );
+    const clearedResult = changesConnection && { lastOk: null, lastResult: null };
+    return present(
+      await one(
+        tx
+          .update(targets)
+          .set({ ...next, ...clearedResult })
+          .where(mine(ref))
+          .returning(),
+        'Target',
+      ),
+    );
   });
 
 export const removeTarget = (db: Db, ref: Ref) =>
