@@ -81,7 +81,8 @@ function withFrame(vehicle: KnownVehicle, { photoId, size, facts }: Of<'frame'>)
   const next = { ...vehicle, frames, photoCount: Math.max(vehicle.photoCount, frames.length) };
   if (kind === 'interior') return after('edited', next);
   const whole = frames.filter((other) => other.kind === kind).length === vehicle.angleCount;
-  return after('retaken', whole ? after('lapCompleted', next) : next);
+  // A retake can complete the lap behind an unsent Save, which the outbox then sends after it.
+  return after(vehicle.spin ? 'saved' : 'retaken', whole ? after('lapCompleted', next) : next);
 }
 
 function withSpin(vehicle: KnownVehicle, { settings }: Of<'saveSpin'>) {

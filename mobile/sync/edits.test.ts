@@ -39,3 +39,18 @@ test('a tour zoom chosen offline survives a later Save in the editor', async () 
   const { spin } = await dealership.onServer(vehicleId);
   expect(spin).toMatchObject({ backgroundMode: 'original', maxResolution: '16K' });
 });
+
+test('a retake behind an unsent Save leaves the vehicle processing', async () => {
+  phone.setSignal({ connected: false });
+  await finish(phone.edits.importLap(vehicleId, 24, LAP));
+  await phone.edits.saveSpin(vehicleId, { backgroundMode: 'white', aligned: true });
+  await finish(
+    phone.edits.addFrame(vehicleId, {
+      kind: 'exterior',
+      index: 3,
+      headingDeg: 45,
+      photo: photoNamed('retake'),
+    }),
+  );
+  expect(phone.lot.vehicle(vehicleId).status).toBe('processing');
+});
