@@ -336,3 +336,24 @@ test('opening a vehicle that another device shot caches every preview for offlin
   const expectedCalls = Array.from({ length: 24 }, (_, index) => [`https://lot.test/${index}`, 'disk']);
   await waitFor(() => expect(prefetch.mock.calls).toEqual(expectedCalls));
 });
+
+test('an unreadable file is not offered as a replacement for the interior', async () => {
+  const { device } = await openCar('draft');
+  device.picker.choose.mockResolvedValue([photoNamed('notes.jpg', 0, 0)]);
+  await press('Interior', 'tab');
+  await press('Shoot interior');
+  await press('Shutter');
+  await press('Close camera');
+  await press('Import 360°');
+  await see('That file is damaged or is not a picture');
+  expect(screen.queryByText('Replace the interior?')).toBeNull();
+});
+
+test('the spin editor asks for the crop to be checked after the background changes', async () => {
+  await openCar('ready');
+  await press('Edit spin');
+  await press(/^Crop/, 'switch');
+  expect(screen.queryByText(/Check the crop/)).toBeNull();
+  await press('Original', 'radio');
+  await see('The car may have moved. Check the crop.');
+});

@@ -165,7 +165,7 @@ test('a chosen file that is not a picture leaves an unsent frame in place', asyn
     mimeType: 'image/jpeg',
     buffer: Buffer.from('text'),
   });
-  await expect.poll(phone.getAlertLog, POLL_OPTIONS).toContain('notes.jpg is damaged or is not a picture');
+  await phone.see('That file is damaged or is not a picture');
 
   await phone.context.setOffline(false);
   await expect.poll(stored, POLL_OPTIONS).toMatchObject({ photoCount: 1 });

@@ -13,6 +13,7 @@ import { useAction } from '@/hooks/useAction';
 import { useShoot } from '@/hooks/useShoot';
 import { cabinOf } from '@/utils/cabin';
 import { lapOf } from '@/utils/frames';
+import { pickPhoto } from '@/utils/pickPhoto';
 import { countOf } from '@/utils/text';
 import { TabPage, type TabProps } from './TabPage';
 
@@ -49,7 +50,7 @@ export function Interior({ vehicle }: TabProps) {
     await edits.importPanorama(vehicle.id, photo);
   });
   const pick = useAction(async () => {
-    const [photo] = await picker.choose(false);
+    const photo = await pickPhoto(picker);
     if (!photo) return;
     if (cabin) setReplacement(photo);
     else keep.run(photo);

@@ -1,4 +1,5 @@
 import { FRAME_FAULT_LABELS, type FrameKind, headingOf } from '@lotlap/domain';
+import { useState } from 'react';
 import { storageWarning } from '@/capture/room';
 import { Button } from '@/components/Button';
 import { Cells } from '@/components/Layout';
@@ -12,10 +13,8 @@ import { useAction } from '@/hooks/useAction';
 import type { LotVehicle } from '@/sync/lot';
 import { entryOfPhoto } from '@/sync/progress';
 import { countHotspots, frameName, lapOf, sourceOf } from '@/utils/frames';
-import { countOf } from '@/utils/text';
-
-/** Most browsers cannot read HEIC, which the server can. */
-const HEIC_EXTENSION = /\.hei[cf]$/i;
+import { pickPhoto } from '@/utils/pickPhoto';
+import { countOf, messageOf } from '@/utils/text';
 
 type FrameSheetProps = {
   vehicle: LotVehicle;
@@ -33,12 +32,13 @@ export function FrameSheet({ vehicle, kind, index, onRetake, onClose }: FrameShe
   const problem = frame && entryOfPhoto(vehicle.unsent, frame.id)?.problem;
   const hotspotCount = countHotspots(vehicle, { kind, index });
 
-  const choosePhoto = useAction(async () => {
-    const [photo] = await picker.choose(false);
+  // A toast would lie under the sheet's scrim.
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  async function replaceWithChosenPhoto() {
+    setErrorMessage(null);
+    const photo = await pickPhoto(picker);
     if (!photo) return;
-    // Checked here because the new photo displaces one that has not uploaded yet.
-    if (photo.width === 0 && !HEIC_EXTENSION.test(photo.name))
-      throw new Error(`${photo.name} is damaged or is not a picture`);
     const warning = await storageWarning(photos);
     if (warning) throw new Error(warning);
     await edits.addFrame(vehicle.id, {
@@ -47,13 +47,17 @@ export function FrameSheet({ vehicle, kind, index, onRetake, onClose }: FrameShe
       headingDeg: headingOf(index, vehicle.angleCount),
       photo,
     });
-  });
+  }
+  const choosePhoto = useAction(() =>
+    replaceWithChosenPhoto().catch((error) => setErrorMessage(messageOf(error))),
+  );
 
   return (
     <Sheet title={frameName({ kind, index }, vehicle.angleCount)} onClose={onClose}>
       {frame && <Thumbnail width="100%" fit="contain" {...sourceOf(frame)} />}
       {frame?.fault && <Notice tone="warning" message={FRAME_FAULT_LABELS[frame.fault]} />}
       {problem && <Notice tone="error" title="Upload failed" message={problem.message} />}
+      {errorMessage && <Notice tone="error" message={errorMessage} />}
       {hotspotCount > 0 && (
         <Helper>This frame has {countOf(hotspotCount, 'hotspot')}, which a new photo may move.</Helper>
       )}

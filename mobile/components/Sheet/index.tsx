@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,8 @@ import { colors, radius, space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 
 const SLIDE = { duration: 200 };
+/** The second press of a double tap lands on the scrim, and must not close the sheet that the first opened. */
+const SCRIM_DELAY_MS = 500;
 
 type SheetProps = { title: string; onClose: () => void; children: ReactNode };
 
@@ -23,6 +25,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const wide = useIsWide();
   // The keyboard would cover a sheet that a form opens, such as the prompt to discard changes.
   useEffect(() => Keyboard.dismiss(), []);
+  const [isScrimActive, setScrimActive] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setScrimActive(true), SCRIM_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const content = (
     <Column gap="gutter" style={[styles.content, { paddingBottom: space.block + insets.bottom }]}>
       <Row>
@@ -43,7 +50,13 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={!isScrimActive}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
         {wide ? (
           <View style={styles.dialog}>
             <ScrollView>{content}</ScrollView>

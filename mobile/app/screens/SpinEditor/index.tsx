@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { CropBox } from '@/components/CropBox';
 import { SwitchRow } from '@/components/Form/SwitchRow';
 import { Split } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Helper, Section } from '@/components/Section';
 import { SpinView } from '@/components/SpinView';
@@ -46,7 +47,12 @@ function Editor({ vehicle, navigation }: VehicleScreenProps<'SpinEditor'>) {
   const [index, setIndex] = useState(heroIndex(vehicle.angleCount));
   const opening = openingSettings(vehicle.spin, defaultBackgroundId);
   const settings = { ...opening, ...changes };
-  const change = (more: Partial<SpinSettings>) => setChanges((made) => ({ ...made, ...more }));
+  // The background and the alignment decide where the car stands, and the crop does not follow it.
+  const [isCropOutdated, setCropOutdated] = useState(false);
+  function changeSettings(more: Partial<SpinSettings>) {
+    setChanges((made) => ({ ...made, ...more }));
+    setCropOutdated(more.crop === undefined);
+  }
   const { turntable, note } = usePreview(vehicle, settings);
   const allowLeaving = useLeaveGuard(JSON.stringify(settings) !== JSON.stringify(opening));
   const unfinished = vehicle.status === 'draft';
@@ -63,12 +69,15 @@ function Editor({ vehicle, navigation }: VehicleScreenProps<'SpinEditor'>) {
   const footer = (
     <>
       {(unfinished || note !== null) && <Helper centered>{unfinished ? NEXT_STEP.draft : note}</Helper>}
+      {crop && isCropOutdated && <Notice tone="warning" message="The car may have moved. Check the crop." />}
       <Button label="Save" disabled={unfinished} busy={save.busy} onPress={() => save.run()} />
     </>
   );
   const preview = (
     <SpinView {...turntable} index={index} maxShare={upright ? 0.36 : undefined} onTurn={setIndex}>
-      {(size) => crop && <CropBox crop={crop} size={size} onChange={(next) => change({ crop: next })} />}
+      {(size) =>
+        crop && <CropBox crop={crop} size={size} onChange={(next) => changeSettings({ crop: next })} />
+      }
     </SpinView>
   );
   return (
@@ -79,14 +88,14 @@ function Editor({ vehicle, navigation }: VehicleScreenProps<'SpinEditor'>) {
             backgrounds={backgrounds.data ?? []}
             original={originalTurntable(vehicle).pictures[heroIndex(vehicle.angleCount)]}
             value={settings}
-            onChange={change}
+            onChange={changeSettings}
           />
         </Section>
         <SwitchRow
           label="Auto-align"
           helper="Centers and scales the car so it turns smoothly."
           value={settings.aligned}
-          onChange={(aligned) => change({ aligned })}
+          onChange={(aligned) => changeSettings({ aligned })}
         />
         <SwitchRow
           label="Crop"
@@ -96,7 +105,7 @@ function Editor({ vehicle, navigation }: VehicleScreenProps<'SpinEditor'>) {
               : 'Trims every frame the same way.'
           }
           value={Boolean(crop)}
-          onChange={(on) => change({ crop: on ? FIRST_CROP : null })}
+          onChange={(on) => changeSettings({ crop: on ? FIRST_CROP : null })}
         />
       </Split>
     </Screen>

@@ -6,13 +6,14 @@ import { toast } from '@/components/Toaster';
 import { useServices } from '@/context/ServicesContext';
 import type { Photo } from '@/device/types';
 import type { PictureSource } from '@/utils/frames';
+import { pickPhoto } from '@/utils/pickPhoto';
 
 type CloseupFieldProps = { source: PictureSource; onChange: (photo: Photo | null) => void };
 
 export function CloseupField({ source, onChange }: CloseupFieldProps) {
   const { picker } = useServices().device;
-  const take = (picking: Promise<Photo[]>) =>
-    picking.then(([photo]) => photo && onChange(photo), toast.failure);
+  const takePhoto = () => picker.shoot().then(([photo]) => photo && onChange(photo), toast.failure);
+  const choosePhoto = () => pickPhoto(picker).then((photo) => photo && onChange(photo), toast.failure);
   return (
     <Section title="Close-up">
       {(source.photoKey ?? source.url) ? (
@@ -22,13 +23,8 @@ export function CloseupField({ source, onChange }: CloseupFieldProps) {
         </Row>
       ) : (
         <Cells minWidth={160}>
-          <Button label="Take photo" icon="camera" variant="secondary" onPress={() => take(picker.shoot())} />
-          <Button
-            label="Choose photo"
-            icon="image"
-            variant="secondary"
-            onPress={() => take(picker.choose(false))}
-          />
+          <Button label="Take photo" icon="camera" variant="secondary" onPress={takePhoto} />
+          <Button label="Choose photo" icon="image" variant="secondary" onPress={choosePhoto} />
         </Cells>
       )}
     </Section>
