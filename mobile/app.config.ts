@@ -36,7 +36,7 @@ const config: ExpoConfig = {
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     [
       'expo-camera',
-      // The barcode scanner would link Google's ML Kit.
+      // The barcode scanner would link Google's ML Kit. On Android, turning it off needs `buildFromSource` in package.json.
       {
         cameraPermission: CAMERA_USE,
         microphonePermission: false,

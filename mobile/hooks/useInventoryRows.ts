@@ -1,26 +1,18 @@
 import { VEHICLES_PER_PAGE, type VehicleStatus } from '@lotlap/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 import { BACKFILL_INTERVAL_MS, BUSY_POLL_MS, IDLE_POLL_MS, SEARCH_DELAY_MS } from '@/constants/timing';
 import { useInventory } from '@/context/InventoryContext';
 import { useOnline } from '@/context/ServicesContext';
 import type { Lot } from '@/sync/lot';
 import { matcher, newestFirst } from '@/sync/rows';
 import { KEPT_ROWS } from '@/sync/vehicleCache';
+import { useDebouncedValue } from './useDebouncedValue';
 
 const standStill = () => () => {};
 
 const pageOf = (row: number) => Math.floor(row / VEHICLES_PER_PAGE) + 1;
-
-function useSettled(text: string) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), SEARCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
 
 /** Fetches the rows that the device keeps, so that a car nobody has opened can be found with no signal. */
 async function backfill(lot: Lot) {
@@ -36,7 +28,7 @@ export function useInventoryRows(typed: string, status?: VehicleStatus) {
   const focused = useIsFocused();
   const online = useOnline();
   const search = typed.trim();
-  const query = { search: useSettled(search) || undefined, status };
+  const query = { search: useDebouncedValue(search, SEARCH_DELAY_MS) || undefined, status };
 
   // Under another screen the list does no work, which matters beside the camera.
   const vehicles = useSyncExternalStore(focused ? lot.subscribe : standStill, () => lot.all());

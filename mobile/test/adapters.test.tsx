@@ -1,7 +1,7 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { render } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { DeviceMotion } from 'expo-sensors';
 import { shareAsync } from 'expo-sharing';
@@ -17,6 +17,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-sensors', () => ({
@@ -58,13 +59,30 @@ test.each([
   expect(await camera.permission()).toBe(expected);
 });
 
-test('the interior camera asks for a size that the platform has, and reports an upright photo', async () => {
-  const onReady = jest.fn();
-  render(<camera.Viewfinder kind="interior" onReady={onReady} onError={jest.fn()} />);
+test('the interior camera asks for a size that the platform has', () => {
+  render(<camera.Viewfinder kind="interior" onReady={jest.fn()} onError={jest.fn()} />);
   expect(mockView.props.pictureSize).toBe(Platform.OS === 'ios' ? 'Photo' : '4032x3024');
-  mockView.props.onCameraReady();
-  mockView.takePictureAsync.mockResolvedValueOnce({ uri: 'file:///cache/a.jpg', width: 4032, height: 3024 });
-  expect(await onReady.mock.calls[0][0].shoot()).toMatchObject({ width: 3024, height: 4032 });
+});
+
+test.each(['interior', 'exterior'])(
+  'a photo shot upright with the %s camera has its upright size',
+  async (kind) => {
+    const onReady = jest.fn();
+    render(<camera.Viewfinder kind={kind} onReady={onReady} onError={jest.fn()} />);
+    mockView.props.onCameraReady();
+    const reportedSize =
+      Platform.OS === 'ios' ? { width: 3024, height: 4032 } : { width: 4032, height: 3024 };
+    mockView.takePictureAsync.mockImplementationOnce(async ({ exif }) => ({
+      ...reportedSize,
+      exif: exif ? { Orientation: 6 } : undefined,
+    }));
+    expect(await onReady.mock.calls[0][0].shoot()).toMatchObject({ width: 3024, height: 4032 });
+  },
+);
+
+test('a chosen file that cannot be decoded has a size of zero', async () => {
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ width: -1, height: -1 }] });
+  expect(await picker.choose(false)).toMatchObject([{ width: 0, height: 0 }]);
 });
 
 test('the exterior camera requests the 16:9 ratio of its viewfinder', () => {

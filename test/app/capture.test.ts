@@ -170,3 +170,21 @@ test('a chosen file that is not a picture leaves an unsent frame in place', asyn
   await phone.context.setOffline(false);
   await expect.poll(stored, POLL_OPTIONS).toMatchObject({ photoCount: 1 });
 });
+
+test('the camera reopens when the app returns to the foreground', async () => {
+  const { phone, stored } = await openDraft({ compass: false });
+  await phone.button('Shoot spin').click();
+  await phone.button('Shutter').click({ trial: true });
+  const firstVideo = await phone.page.locator('video').elementHandle();
+
+  for (const visibilityState of ['hidden', 'visible']) {
+    await phone.page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+  }
+  await firstVideo.waitForElementState('hidden');
+
+  await phone.button('Shutter').click();
+  await expect.poll(stored, POLL_OPTIONS).toMatchObject({ photoCount: 1 });
+});

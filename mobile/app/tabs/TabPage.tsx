@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { createContext, type ReactNode, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { ScrollPage } from '@/components/Screen';
@@ -26,11 +26,13 @@ export function TabPage({ vehicle, noticesLast, children }: TabPageProps) {
   const online = useOnline();
   const { key } = useRoute();
   const isSelected = use(SelectedTabContext) === key;
+  // In a browser the Tab key would reach the other tabs. On iOS, `display: none` would detach their gestures.
+  const isHidden = !isSelected && Platform.OS === 'web';
   const unknown = !detailed && frames.length === 0;
   const processing = status === 'processing' && !unsent.some(({ change }) => change.type === 'saveSpin');
   const content = unknown && online ? <Skeleton /> : children;
   return (
-    <View style={isSelected ? styles.shown : styles.hidden}>
+    <View style={isHidden ? styles.hidden : styles.shown}>
       <ScrollPage>
         {noticesLast && content}
         <UploadNotice vehicle={vehicle} />
@@ -56,5 +58,4 @@ export function TabPage({ vehicle, noticesLast, children }: TabPageProps) {
   );
 }
 
-// A browser only stacks the other tabs underneath, where the Tab key would still reach them.
 const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

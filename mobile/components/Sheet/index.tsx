@@ -46,6 +46,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // iOS crashes if the camera locks the app to an orientation that a closing sheet lacks.
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >

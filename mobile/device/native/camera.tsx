@@ -10,6 +10,9 @@ const PICTURE_SIZES = { exterior: '3840x2160', interior: Platform.OS === 'ios' ?
 /** Android's CameraX ranks aspect ratio above `pictureSize`, and defaults to 4:3. */
 const ASPECT_RATIOS = { exterior: '16:9', interior: '4:3' } as const;
 
+/** EXIF orientations 5 to 8 swap width and height. */
+const FIRST_TRANSPOSED_ORIENTATION = 5;
+
 const permissionOf = ({ granted, status }: PermissionResponse): Permission =>
   granted ? 'granted' : status === 'undetermined' ? 'undecided' : 'denied';
 
@@ -19,14 +22,20 @@ function Viewfinder({ kind, onReady, onError }: ViewfinderProps) {
 
   async function shoot(): Promise<Photo> {
     if (!view.current) throw new Error('The camera is closed');
-    const { uri, width, height } = await view.current.takePictureAsync({
+    const { uri, width, height, exif } = await view.current.takePictureAsync({
       quality: JPEG_QUALITY,
       shutterSound: false,
       skipProcessing: true,
+      exif: Platform.OS === 'android',
     });
     // Unprocessed, an Android photo reports the sensor's sides and is turned by its EXIF tag alone.
-    const turned = width > height !== aspect > 1;
-    return { uri, name: 'photo.jpg', width: turned ? height : width, height: turned ? width : height };
+    const isTransposed = exif?.Orientation >= FIRST_TRANSPOSED_ORIENTATION;
+    return {
+      uri,
+      name: 'photo.jpg',
+      width: isTransposed ? height : width,
+      height: isTransposed ? width : height,
+    };
   }
 
   return (

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { PREVIEW_QUALITY } from '@/constants/capture';
 import type { PhotoFiles } from '../types';
@@ -61,5 +62,6 @@ export const photos: PhotoFiles = {
           .list()
           .map(({ name }) => name.replace(/\.jpg$/, ''))
       : [],
-  freeBytes: async () => Paths.availableDiskSpace,
+  // Unlike `Paths.availableDiskSpace`, this counts the space that iOS frees on demand.
+  freeBytes: () => getFreeDiskStorageAsync(),
 };

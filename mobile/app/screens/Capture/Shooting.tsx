@@ -11,6 +11,7 @@ import { PICTURE_ASPECTS } from '@/constants/capture';
 import { colors, space, TARGET_PT } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import type { Lens } from '@/device/types';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSize } from '@/hooks/useSize';
 import type { LotVehicle } from '@/sync/lot';
 import { countHotspots, fitInside, isWhole } from '@/utils/frames';
@@ -18,6 +19,9 @@ import { countOf } from '@/utils/text';
 import { ManualAngle, ModeSwitch, Progress, Prompt, ShutterButton } from './Controls';
 import { Guides } from './Guides';
 import { useCaptured, useCaptureSession } from './useCapture';
+
+/** On Android, a camera view that unmounts unbinds every camera, so its successor must mount later. */
+const CAMERA_RESTART_DELAY_MS = 300;
 
 type ShootingProps = {
   vehicle: LotVehicle;
@@ -37,6 +41,7 @@ export function Shooting({ vehicle, kind, retake, onFiled, onBroken, onClose, on
   const [room, onLayout] = useSize();
   const [aspect, setAspect] = useState(PICTURE_ASPECTS[kind]);
   const cameraStarts = useCaptured(session, (state) => state.cameraStarts);
+  const isRestarting = useDebouncedValue(cameraStarts, CAMERA_RESTART_DELAY_MS) !== cameraStarts;
   const settled = useCaptured(session, ({ saving, shooting }) => saving === 0 && !shooting);
   const allTaken = useCaptured(session, ({ taken }) => !taken.includes(false));
 
@@ -66,7 +71,7 @@ export function Shooting({ vehicle, kind, retake, onFiled, onBroken, onClose, on
       <StatusBar hidden />
       <View style={styles.stage} onLayout={onLayout}>
         <View style={fitInside(room, aspect)}>
-          <Viewfinder key={cameraStarts} kind={kind} onReady={onReady} onError={onBroken} />
+          {!isRestarting && <Viewfinder kind={kind} onReady={onReady} onError={onBroken} />}
           <Guides session={session} vehicle={vehicle} />
         </View>
         <Row style={[styles.top, landscape && styles.balanced]}>
